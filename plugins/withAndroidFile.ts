@@ -1,0 +1,18 @@
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Writes `content` to `relativePath` in the Android project. */
+export const withAndroidFile: ConfigPlugin<{ relativePath: string; content: string }> = (
+  config,
+  { relativePath, content },
+) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const filePath = path.join(modConfig.modRequest.platformProjectRoot, relativePath);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, content);
+      return modConfig;
+    },
+  ]);
