@@ -1,15 +1,28 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const MAIN_TIME_ZONE = 'Europe/Berlin';
+const OTHER_TIME_ZONES = ['Europe/London', 'America/Los_Angeles', 'Asia/Kolkata'];
+
+function createProject(timeZone, testPattern) {
+  return {
+    displayName: timeZone,
+    preset: 'jest-expo',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/setup.ts'],
+    testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+    testMatch: [`<rootDir>/${testPattern}`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
 
 module.exports = {
-  preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  testMatch: ['<rootDir>/{src,test,plugins}/**/*.test.{ts,tsx}'],
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    '^@test/(.*)$': '<rootDir>/test/$1',
-    '^lucide-react-native/icons/(.*)$':
-      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-  },
-  transformIgnorePatterns,
+  testTimeout: 60_000,
+  projects: [
+    createProject(MAIN_TIME_ZONE, '{src,test,plugins,scripts}/**/*.test.{ts,tsx}'),
+    ...OTHER_TIME_ZONES.map((timeZone) => createProject(timeZone, 'src/domain/**/*.test.ts')),
+  ],
 };

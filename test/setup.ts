@@ -1,0 +1,2 @@
+// Hermes has no `Intl.PluralRules`, so every test depends on the polyfill as the phone does.
+Reflect.deleteProperty(Intl, 'PluralRules');
