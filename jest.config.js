@@ -1,6 +1,13 @@
 const MAIN_TIME_ZONE = 'Europe/Berlin';
 const OTHER_TIME_ZONES = ['Europe/London', 'America/Los_Angeles', 'Asia/Kolkata'];
 
+/** A test file that names a city, such as `localTime.London.test.ts`, runs only in that time zone. */
+function listIgnorePatterns(timeZone) {
+  return [MAIN_TIME_ZONE, ...OTHER_TIME_ZONES]
+    .filter((otherTimeZone) => otherTimeZone !== timeZone)
+    .map((otherTimeZone) => `\\.${otherTimeZone.split('/')[1]}\\.test\\.ts$`);
+}
+
 function createProject(timeZone, testPattern) {
   return {
     displayName: timeZone,
@@ -10,6 +17,7 @@ function createProject(timeZone, testPattern) {
     testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
     testEnvironmentOptions: { timeZone },
     testMatch: [`<rootDir>/${testPattern}`],
+    testPathIgnorePatterns: ['/node_modules/', ...listIgnorePatterns(timeZone)],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAchievements } from '@/domain/achievements';
 import type { AppData, History } from '@/domain/appData';
@@ -16,11 +16,18 @@ import { LANGUAGES } from '@/domain/languages';
 import { sumMinutes } from '@/domain/plan';
 import * as schemas from '@/domain/schemas';
 import { getZonedTime, toTimestamp } from '@/domain/zonedTime';
+import { assertIntegrity } from '@/persistence/integrity';
 
 import { buildCalendarEvent } from './records';
 
 /** The second argument of `fc.assert`. The fixed seed makes every run reproducible. */
 export const PROPERTY_OPTIONS = { seed: 1440, numRuns: 200 };
+
+/** Throws for an invalid block, a duplicate ID, a missing activity or a day over 1440 minutes. */
+export function assertValidPlan(data: AppData): void {
+  data.planBlocks.forEach((block) => schemas.planBlockSchema.validateSync(block, { strict: true }));
+  assertIntegrity(data);
+}
 
 type Ids = readonly string[];
 

@@ -3,7 +3,8 @@ import { EMPTY_HISTORY, EMPTY_LOG } from '@/domain/appData';
 import type { BuiltInKey } from '@/domain/builtInActivities';
 import type { CalendarEvent } from '@/domain/calendarEvent';
 import type { IsoDate } from '@/domain/dates';
-import type { Plan } from '@/domain/plan';
+import type { ReportSource } from '@/domain/dayReport';
+import { getDayBlocks, type Plan } from '@/domain/plan';
 import type {
   Activity,
   ActivityMinutes,
@@ -19,7 +20,7 @@ import type {
   Settings,
 } from '@/domain/schemas';
 import { createInitialData } from '@/domain/settings';
-import { toTimestamp } from '@/domain/zonedTime';
+import { type DatePart, toTimestamp } from '@/domain/zonedTime';
 
 /** A Wednesday. Its week, from Monday, is 2027-01-04 to 2027-01-10. */
 export const TODAY = '2027-01-06';
@@ -202,4 +203,26 @@ export function buildState(data: AppData = buildData(), log: Partial<Log> = {}):
 
 export function buildHistory(overrides: Partial<History> = {}): History {
   return { ...EMPTY_HISTORY, ...overrides };
+}
+
+export function buildReportSource(
+  currentPlan: Plan,
+  history: Partial<History> = {},
+  today: IsoDate = TODAY,
+): ReportSource {
+  return { currentPlan, history: buildHistory(history), today };
+}
+
+/** Reduces blocks to `[activityId, minutes]`, for comparison with a literal. */
+export function summarizeBlocks(blocks: readonly ActivityMinutes[]): [string, number][] {
+  return blocks.map(({ activityId, minutes }) => [activityId, minutes]);
+}
+
+export function summarizeDay(data: AppData, dayType: DayType, schedule: Schedule = 'current') {
+  return summarizeBlocks(getDayBlocks(data.planBlocks, { schedule, dayType }));
+}
+
+/** Reduces entries to `[date, 'HH:mm', minutes]`, which is the same in every time zone. */
+export function summarizeEntries(entries: readonly DatePart[]): [IsoDate, string, number][] {
+  return entries.map(({ date, start, minutes }) => [date, start.slice(11, 16), minutes]);
 }
