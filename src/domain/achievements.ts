@@ -1,6 +1,7 @@
 import { listUserActivities } from './activities';
 import type { AppData } from './appData';
 import {
+  type DateRange,
   DAYS_PER_WEEK,
   getWeekRange,
   type IsoDate,
@@ -37,6 +38,11 @@ export function createAchievements(saved: readonly Achievement[]): Achievement[]
   );
 }
 
+/** Returns the week after the one that starts on `firstDate`, even if the week start has changed. */
+function getNextWeek(firstDate: IsoDate, weekStart: WeekStart): DateRange {
+  return getWeekRange(shiftDate(firstDate, DAYS_TO_NEXT_MIDWEEK), weekStart);
+}
+
 /** Adds the weeks that ended before `today` and are not counted yet. */
 export function countCompletedWeeks(
   counters: Counters,
@@ -45,18 +51,18 @@ export function countCompletedWeeks(
   weekStart: WeekStart,
 ): Counters {
   const { lastCountedWeek } = counters;
-  const firstDate = lastCountedWeek
-    ? shiftDate(lastCountedWeek, DAYS_TO_NEXT_MIDWEEK)
-    : sortedRevisions[0]?.date;
-  if (firstDate === undefined) return counters;
+  const [firstRevision] = sortedRevisions;
+  if (!firstRevision) return counters;
 
-  let week = getWeekRange(firstDate, weekStart);
+  let week = lastCountedWeek
+    ? getNextWeek(lastCountedWeek, weekStart)
+    : getWeekRange(firstRevision.date, weekStart);
   if (lastCountedWeek && week.to >= today) return counters;
   let { completedWeeksMet } = counters;
   while (week.to < today) {
     const revision = findRevision(sortedRevisions, week.to);
     if (revision && isGoalMet(revision)) completedWeeksMet += 1;
-    week = getWeekRange(shiftDate(week.to, 1), weekStart);
+    week = getNextWeek(week.from, weekStart);
   }
   return { ...counters, completedWeeksMet, lastCountedWeek: shiftDate(week.from, -DAYS_PER_WEEK) };
 }
@@ -70,15 +76,26 @@ function countWeeksSinceSave(counters: Counters, savedData: AppData, today: IsoD
   return countCompletedWeeks(counters, revisions, today, savedData.settings.weekStart);
 }
 
+/** A westward flight or a change of the week start can move `today` into a counted week. */
+function isWeekCounted(
+  { lastCountedWeek }: Counters,
+  today: IsoDate,
+  weekStart: WeekStart,
+): boolean {
+  return lastCountedWeek !== null && today < getNextWeek(lastCountedWeek, weekStart).from;
+}
+
 export function getAchievementProgress(
   data: AppData,
   today: IsoDate,
 ): Record<AchievementKind, number> {
   const counters = countWeeksSinceSave(data.counters, data, today);
+  const shouldAddCurrentWeek =
+    isGoalMet(getPlan(data)) && !isWeekCounted(counters, today, data.settings.weekStart);
   return {
     activities: listUserActivities(data.activities).length,
     focus: counters.finishedFocusCount,
-    weekly_goal: counters.completedWeeksMet + (isGoalMet(getPlan(data)) ? 1 : 0),
+    weekly_goal: counters.completedWeeksMet + (shouldAddCurrentWeek ? 1 : 0),
   };
 }
 
