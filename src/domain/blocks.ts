@@ -1,9 +1,15 @@
-import { type ActivityChoice, resolveActivity } from './activities';
+import { type ActivityChoice, isCalendarActivity, resolveActivity } from './activities';
 import type { AppData, UpdateContext } from './appData';
 import { DayOverflowError } from './errors';
-import { type DayKey, getDayBlocks, getFreeMinutes, isBlockOfDay } from './plan';
+import {
+  type DayKey,
+  getActivityMinutes,
+  getDayBlocks,
+  getFreeMinutes,
+  isBlockOfDay,
+} from './plan';
 import { removeById, updateById } from './records';
-import { type ActivityMinutes, DAY_TYPES, type PlanBlock } from './schemas';
+import { type ActivityMinutes, DAY_TYPES, type PlanBlock, type WorkDeduction } from './schemas';
 
 /** A block that need not have an ID or a position yet. */
 export type DraftBlock = ActivityMinutes & { id?: string };
@@ -23,7 +29,38 @@ export function getFreeMinutesAfterSave(
   return getFreeMinutes(dayBlocks.filter((block) => block.id !== blockId)) - minutes;
 }
 
-/** Sets the blocks of one day, in the given order. Every change to a day passes through here. */
+function findWorkDeduction(data: AppData, day: DayKey): WorkDeduction | undefined {
+  if (day.schedule !== 'current') return undefined;
+  return data.workDeductions.find((deduction) => deduction.dayType === day.dayType);
+}
+
+function removeWorkDeduction(data: AppData, day: DayKey): AppData {
+  const deduction = findWorkDeduction(data, day);
+  if (!deduction) return data;
+  return { ...data, workDeductions: data.workDeductions.filter((item) => item !== deduction) };
+}
+
+/**
+ * Returns whether `draftBlocks` change the deducted work activity after the calendar block was
+ * deleted. The new value is then the whole working time, and an import must not restore minutes.
+ */
+function isWorkDeductionObsolete(
+  data: AppData,
+  day: DayKey,
+  draftBlocks: readonly DraftBlock[],
+): boolean {
+  const deduction = findWorkDeduction(data, day);
+  if (!deduction) return false;
+  const calendarActivityId = data.activities.find(isCalendarActivity)?.id;
+  if (draftBlocks.some((block) => block.activityId === calendarActivityId)) return false;
+  const previousMinutes = getActivityMinutes(
+    getDayBlocks(data.planBlocks, day),
+    deduction.activityId,
+  );
+  return getActivityMinutes(draftBlocks, deduction.activityId) !== previousMinutes;
+}
+
+/** Sets the blocks of one day, in the given order. Throws `DayOverflowError` above 1440 minutes. */
 export function setDayBlocks(
   data: AppData,
   day: DayKey,
@@ -41,7 +78,10 @@ export function setDayBlocks(
     order,
   }));
   const otherBlocks = data.planBlocks.filter((block) => !isBlockOfDay(block, day));
-  return { ...data, planBlocks: [...otherBlocks, ...dayBlocks] };
+  const nextData = isWorkDeductionObsolete(data, day, draftBlocks)
+    ? removeWorkDeduction(data, day)
+    : data;
+  return { ...nextData, planBlocks: [...otherBlocks, ...dayBlocks] };
 }
 
 /** Replaces a day with new blocks, which ends the work deduction of its calendar block. */
@@ -52,10 +92,7 @@ export function replaceDay(
   context: UpdateContext,
 ): AppData {
   const draftBlocks = items.map(({ activityId, minutes }) => ({ activityId, minutes }));
-  const workDeductions = data.workDeductions.filter(
-    (deduction) => day.schedule !== 'current' || deduction.dayType !== day.dayType,
-  );
-  return setDayBlocks({ ...data, workDeductions }, day, draftBlocks, context);
+  return setDayBlocks(removeWorkDeduction(data, day), day, draftBlocks, context);
 }
 
 export function saveBlock(data: AppData, input: BlockInput, context: UpdateContext): AppData {
