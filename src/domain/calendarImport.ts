@@ -40,11 +40,14 @@ function isBusy(event: CalendarEvent): boolean {
 
 /** Skips the events that are not busy, clips to `week`, merges overlaps and splits at midnight. */
 export function getBusyTime(events: readonly CalendarEvent[], week: DateRange): BusyTime {
-  const busyEvents = events.filter(isBusy).map((event) => ({
-    ...event,
-    startTime: roundToStep(event.startTime, MS_PER_MINUTE),
-    endTime: roundToStep(event.endTime, MS_PER_MINUTE),
-  }));
+  const busyEvents = events
+    .filter(isBusy)
+    .map((event) => ({
+      ...event,
+      startTime: roundToStep(event.startTime, MS_PER_MINUTE),
+      endTime: roundToStep(event.endTime, MS_PER_MINUTE),
+    }))
+    .sort((a, b) => a.startTime - b.startTime);
   const parts = mergeIntervals(clipIntervals(busyEvents, toInterval(week))).flatMap((interval) =>
     splitAtMidnight(interval.startTime, getIntervalMinutes(interval)).map((part) => {
       const partInterval = getEntryInterval(part);
