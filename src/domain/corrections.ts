@@ -57,10 +57,9 @@ export function applyCorrection(
 ): AppData {
   const day = { schedule: 'current', dayType } as const;
   const blocks = getDayBlocks(data.planBlocks, day);
-  const deltaMinutes = suggestedMinutes - getActivityMinutes(blocks, activityId);
-  const draftBlocks =
-    deltaMinutes < 0
-      ? subtractMinutes(blocks, activityId, -deltaMinutes)
-      : addMinutes(blocks, activityId, deltaMinutes);
-  return setDayBlocks(data, day, draftBlocks, context);
+  const excessMinutes = Math.max(0, getActivityMinutes(blocks, activityId) - suggestedMinutes);
+  const keptBlocks = subtractMinutes(blocks, activityId, excessMinutes);
+  // A subtraction also leaves minutes missing if it removes a remainder under 5 minutes.
+  const missingMinutes = suggestedMinutes - getActivityMinutes(keptBlocks, activityId);
+  return setDayBlocks(data, day, addMinutes(keptBlocks, activityId, missingMinutes), context);
 }
