@@ -58,6 +58,9 @@ export function saveEntry(
   input: EntryInput,
   context: UpdateContext,
 ): DataAndLog {
+  if (!Number.isInteger(input.minutes) || input.minutes < 1) {
+    throw new RangeError(`minutes must be a positive integer, received ${input.minutes}`);
+  }
   const editedEntry = input.entryId === null ? null : getById(log.logEntries, input.entryId);
   if (editedEntry?.source === 'calendar') {
     throw new RangeError(`Entry ${editedEntry.id} has source "calendar" and cannot be edited`);
