@@ -8,28 +8,42 @@ const TIMESTAMP_PATTERN =
 /** The name of the yup test that fails for a malformed or impossible date. */
 export const DATE_TEST_NAME = 'date';
 
-function isTimestamp(value: string): boolean {
-  return TIMESTAMP_PATTERN.test(value) && isIsoDate(value.slice(0, 10));
+let lastValidDate: string | null = null;
+
+/** `isIsoDate` with a cache of one date, because consecutive records mostly share their date. */
+function isDate(value: string): boolean {
+  if (value !== lastValidDate && !isIsoDate(value)) return false;
+  lastValidDate = value;
+  return true;
 }
 
-export const idSchema = string().required();
+function isTimestamp(value: string): boolean {
+  return TIMESTAMP_PATTERN.test(value) && isDate(value.slice(0, 10));
+}
 
-export const dateSchema = string()
-  .defined()
-  .test({ name: DATE_TEST_NAME, skipAbsent: true, test: isIsoDate });
+/**
+ * Returns a yup test that lists `predicate` in its `params`, where `describe()` exposes it.
+ * Persistence calls it directly, which is much faster than a yup validation of each field.
+ */
+function createTest<Value>(name: string, predicate: (value: Value) => boolean) {
+  return { name, skipAbsent: true, params: { predicate }, test: predicate };
+}
 
-export const timestampSchema = string()
+export const idSchema = string()
   .defined()
-  .test({ name: DATE_TEST_NAME, skipAbsent: true, test: isTimestamp });
+  .test(createTest('required', (value: string) => value !== ''));
+
+export const dateSchema = string().defined().test(createTest(DATE_TEST_NAME, isDate));
+
+export const timestampSchema = string().defined().test(createTest(DATE_TEST_NAME, isTimestamp));
 
 export function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER) {
+  const isInRange = (value: number) => Number.isInteger(value) && value >= min && value <= max;
   return number()
     .defined()
     .test({
-      name: 'integerRange',
+      ...createTest('integerRange', isInRange),
       message: `\${path} must be an integer from ${min} to ${max}, received \${value}`,
-      skipAbsent: true,
-      test: (value) => Number.isInteger(value) && value >= min && value <= max,
     });
 }
 
@@ -37,8 +51,8 @@ export function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER) 
 export function createNameSchema(maxLength: number) {
   return string()
     .defined()
-    .test({ name: 'blank', skipAbsent: true, test: (value) => value.trim() !== '' })
-    .test({ name: 'length', skipAbsent: true, test: (value) => [...value].length <= maxLength });
+    .test(createTest('blank', (value: string) => value.trim() !== ''))
+    .test(createTest('length', (value: string) => [...value].length <= maxLength));
 }
 
 export function createEnumSchema<Value extends string>(values: readonly Value[]) {

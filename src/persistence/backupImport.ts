@@ -3,33 +3,22 @@ import { countCompletedWeeks, createAchievements } from '@/domain/achievements';
 import type { AppData, History } from '@/domain/appData';
 import { toIsoDate } from '@/domain/dates';
 import { timestampSchema } from '@/domain/fieldSchemas';
-import { sumBy } from '@/domain/numbers';
 import { createRevision } from '@/domain/revisions';
-import { type Counters, DAY_TYPES } from '@/domain/schemas';
+import type { Counters } from '@/domain/schemas';
 
 import { type Backup, BACKUP_FORMAT } from './backupExport';
-import {
-  HISTORY_COLLECTIONS,
-  type HistoryCollection,
-  type HistoryRecord,
-  parseCollection,
-  parseRecord,
-} from './collections';
+import { type HistoryCollection, parseCollection, parseRecord } from './collections';
 import { InvalidDataError } from './errors';
-import { assertDayFits, assertIntegrity, assertNewKey } from './integrity';
-import type { ReportProgress } from './manifest';
+import { mapHistoryInBatches } from './historyBatches';
+import { assertIntegrity, assertNewKey, assertRecordFits } from './integrity';
+import type { ReportProgress } from './progress';
+import { isJsonObject } from './schemaCompiler';
 import { sortByDate } from './shards';
-import { assertArray, assertSupportedVersion, isJsonObject, parseValue } from './validation';
+import { assertArray, assertSupportedVersion, createParser } from './validation';
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 
-/** The number of records that are validated between two progress reports. */
-const BATCH_SIZES: Record<HistoryCollection, number> = {
-  logEntries: 200,
-  checkIns: 20,
-  dayTypeOverrides: 200,
-  planRevisions: 10,
-};
+const parseTimestamp = createParser(timestampSchema);
 
 const INITIAL_COUNTERS: Counters = {
   finishedFocusCount: 0,
@@ -39,16 +28,26 @@ const INITIAL_COUNTERS: Counters = {
 
 type BackupFile = Record<string, unknown>;
 
+function decodeFile(bytes: Uint8Array): string {
+  try {
+    // Without `fatal`, a file in another encoding imports with its accented letters replaced.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new InvalidDataError('wrongFormat', '', { cause: error });
+  }
+}
+
 function parseFile(text: string): BackupFile {
   let file: unknown;
   try {
     file = JSON.parse(text);
   } catch (error) {
-    const isCutOff = /^\s*(\{|$)/.test(text);
-    throw new InvalidDataError(isCutOff ? 'truncated' : 'wrongFormat', '', { cause: error });
+    const isTruncated = /^\s*(\{|$)/.test(text);
+    throw new InvalidDataError(isTruncated ? 'truncated' : 'wrongFormat', '', { cause: error });
   }
-  if (!isJsonObject(file) || file.format !== BACKUP_FORMAT)
+  if (!isJsonObject(file) || file.format !== BACKUP_FORMAT) {
     throw new InvalidDataError('wrongFormat');
+  }
   assertSupportedVersion(file.schemaVersion);
   return file;
 }
@@ -77,37 +76,20 @@ function getRawRecords(file: BackupFile, name: HistoryCollection): unknown[] {
 }
 
 async function parseHistory(file: BackupFile, reportProgress: ReportProgress): Promise<History> {
-  const totalBatchCount = sumBy(HISTORY_COLLECTIONS, (name) =>
-    Math.floor(getRawRecords(file, name).length / BATCH_SIZES[name]),
-  );
-  let batchCount = 0;
-
-  async function parseRecords<Name extends HistoryCollection>(name: Name) {
-    const records: HistoryRecord<Name>[] = [];
-    const seenKeys = new Set<string>();
-    for (const [index, rawRecord] of getRawRecords(file, name).entries()) {
+  const seenKeys = new Set<string>();
+  const records = await mapHistoryInBatches(
+    (name) => getRawRecords(file, name),
+    (name, rawRecord, index) => {
       const record = parseRecord(name, rawRecord, index);
-      const keyedRecord: { id?: string; date: string } = record;
-      assertNewKey(seenKeys, keyedRecord.id ?? keyedRecord.date, `${name}[${index}]`);
-      records.push(record);
-      if (records.length % BATCH_SIZES[name] === 0) {
-        batchCount += 1;
-        await reportProgress(batchCount / totalBatchCount);
-      }
-    }
-    return records;
-  }
-
-  const planRevisions = await parseRecords('planRevisions');
-  planRevisions.forEach((revision, index) => {
-    for (const dayType of DAY_TYPES) assertDayFits(revision[dayType], `planRevisions[${index}]`);
-  });
-  return {
-    logEntries: await parseRecords('logEntries'),
-    checkIns: await parseRecords('checkIns'),
-    dayTypeOverrides: await parseRecords('dayTypeOverrides'),
-    planRevisions: sortByDate(planRevisions),
-  };
+      const path = `${name}[${index}]`;
+      assertNewKey(seenKeys, `${name}/${'id' in record ? record.id : record.date}`, path);
+      assertRecordFits(record, path);
+      return record;
+    },
+    reportProgress,
+  );
+  const history = records as History;
+  return { ...history, planRevisions: sortByDate(history.planRevisions) };
 }
 
 /** Derives the counters of a file that has none from its entries and revisions. */
@@ -127,10 +109,10 @@ export async function readBackup(
   reportProgress: ReportProgress,
 ): Promise<Backup> {
   if (pickedFile.byteCount > MAX_BACKUP_BYTES) throw new InvalidDataError('tooLarge');
-  const file = parseFile(new TextDecoder().decode(await pickedFile.readBytes()));
+  const file = parseFile(decodeFile(await pickedFile.readBytes()));
   await reportProgress(0);
 
-  const exportedAt = parseValue(timestampSchema, file.exportedAt, 'exportedAt');
+  const exportedAt = parseTimestamp(file.exportedAt, 'exportedAt');
   const data = parseData(file);
   const history = await parseHistory(file, reportProgress);
   if (history.planRevisions.length === 0 && data.settings.onboardingDone) {

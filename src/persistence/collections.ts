@@ -1,4 +1,4 @@
-import { array, type Schema } from 'yup';
+import { array } from 'yup';
 
 import type { AppData, History } from '@/domain/appData';
 import { idSchema } from '@/domain/fieldSchemas';
@@ -18,44 +18,44 @@ import {
   workDeductionSchema,
 } from '@/domain/schemas';
 
-import { parseValue } from './validation';
+import { createParser, type Parser } from './validation';
 
 export type DataCollection = keyof AppData;
 export type HistoryCollection = keyof History;
 export type HistoryRecord<Name extends HistoryCollection = HistoryCollection> =
   History[Name][number];
 
-/** The schema of each collection that is stored as one value. */
-export const DATA_SCHEMAS: { [Name in DataCollection]: Schema<AppData[Name]> } = {
-  activities: array(activitySchema).defined(),
-  planBlocks: array(planBlockSchema).defined(),
-  scenarios: array(scenarioSchema).defined(),
-  goal: goalSchema,
-  achievements: array(achievementSchema).defined(),
-  settings: settingsSchema,
-  counters: countersSchema,
-  workDeductions: array(workDeductionSchema).defined(),
-  recentActivityIds: array(idSchema).defined(),
-  focusSession: focusSessionSchema.nullable(),
+/** The parser of each collection that is stored as one value. */
+const DATA_PARSERS: { [Name in DataCollection]: Parser<AppData[Name]> } = {
+  activities: createParser(array(activitySchema).defined()),
+  planBlocks: createParser(array(planBlockSchema).defined()),
+  scenarios: createParser(array(scenarioSchema).defined()),
+  goal: createParser(goalSchema),
+  achievements: createParser(array(achievementSchema).defined()),
+  settings: createParser(settingsSchema),
+  counters: createParser(countersSchema),
+  workDeductions: createParser(array(workDeductionSchema).defined()),
+  recentActivityIds: createParser(array(idSchema).defined()),
+  focusSession: createParser(focusSessionSchema.nullable()),
 };
 
-/** The schema of one record of each collection that is sharded by month. */
-export const RECORD_SCHEMAS: { [Name in HistoryCollection]: Schema<HistoryRecord<Name>> } = {
-  logEntries: logEntrySchema,
-  checkIns: checkInSchema,
-  dayTypeOverrides: dayTypeOverrideSchema,
-  planRevisions: planRevisionSchema,
+/** The parser of one record of each collection that is sharded by month. */
+const RECORD_PARSERS: { [Name in HistoryCollection]: Parser<HistoryRecord<Name>> } = {
+  logEntries: createParser(logEntrySchema),
+  checkIns: createParser(checkInSchema),
+  dayTypeOverrides: createParser(dayTypeOverrideSchema),
+  planRevisions: createParser(planRevisionSchema),
 };
 
-export const DATA_COLLECTIONS = Object.keys(DATA_SCHEMAS) as DataCollection[];
-export const HISTORY_COLLECTIONS = Object.keys(RECORD_SCHEMAS) as HistoryCollection[];
+export const DATA_COLLECTIONS = Object.keys(DATA_PARSERS) as DataCollection[];
+export const HISTORY_COLLECTIONS = Object.keys(RECORD_PARSERS) as HistoryCollection[];
 export const LOG_COLLECTIONS = ['logEntries', 'checkIns', 'dayTypeOverrides'] as const;
 
 export function parseCollection<Name extends DataCollection>(
   name: Name,
   value: unknown,
 ): AppData[Name] {
-  return parseValue(DATA_SCHEMAS[name], value, name);
+  return DATA_PARSERS[name](value, name);
 }
 
 export function parseRecord<Name extends HistoryCollection>(
@@ -63,7 +63,7 @@ export function parseRecord<Name extends HistoryCollection>(
   value: unknown,
   index: number,
 ): HistoryRecord<Name> {
-  return parseValue(RECORD_SCHEMAS[name], value, `${name}[${index}]`);
+  return RECORD_PARSERS[name](value, `${name}[${index}]`);
 }
 
 /** Builds a `History` from the records of each collection. */

@@ -1,8 +1,13 @@
 import type { AppData } from '@/domain/appData';
-import { getFreeMinutes, isBlockOfDay } from '@/domain/plan';
+import { MINUTES_PER_DAY } from '@/domain/dates';
+import { isBlockOfDay, sumMinutes } from '@/domain/plan';
 import { DAY_TYPES, SCHEDULES } from '@/domain/schemas';
 
+import type { HistoryRecord } from './collections';
 import { InvalidDataError } from './errors';
+
+/** A check-in covers elapsed time, and clocks go back by up to 2 hours. */
+const LONGEST_DAY_MINUTES = MINUTES_PER_DAY + 120;
 
 /** Throws if `seenKeys` contains `key`, else adds it. */
 export function assertNewKey(seenKeys: Set<string>, key: string, path: string): void {
@@ -10,8 +15,18 @@ export function assertNewKey(seenKeys: Set<string>, key: string, path: string): 
   seenKeys.add(key);
 }
 
-export function assertDayFits(blocks: readonly { minutes: number }[], path: string): void {
-  if (getFreeMinutes(blocks) < 0) throw new InvalidDataError('dayOverflow', path);
+function assertDayFits(
+  items: readonly { minutes: number }[],
+  path: string,
+  maxMinutes = MINUTES_PER_DAY,
+): void {
+  if (sumMinutes(items) > maxMinutes) throw new InvalidDataError('dayOverflow', path);
+}
+
+/** Checks the day totals of a plan revision or a check-in. */
+export function assertRecordFits(record: HistoryRecord, path: string): void {
+  if ('activities' in record) assertDayFits(record.activities, path, LONGEST_DAY_MINUTES);
+  if ('weekday' in record) DAY_TYPES.forEach((dayType) => assertDayFits(record[dayType], path));
 }
 
 /** Checks the rules that span several records, which the schemas cannot express. */

@@ -2,10 +2,15 @@ import type { KeyValueStorage } from '@/device/storage';
 import { SCHEMA_VERSION } from '@/domain/schemas';
 
 import { InvalidDataError, UnreadableStorageError } from './errors';
-import { assertSupportedVersion, isJsonObject } from './validation';
+import type { ReportProgress } from './progress';
+import { isJsonObject } from './schemaCompiler';
+import { assertSupportedVersion } from './validation';
 
 const KEY_PREFIX = 'ftt:';
 export const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
+
+/** Android writes a value over about 2 MB but cannot read it. */
+const MAX_VALUE_BYTES = 1_900_000;
 
 /** Maps the name of each live value to the ID of the commit that wrote it. */
 export type Manifest = Readonly<Record<string, string>>;
@@ -17,9 +22,6 @@ export interface StorageAccess {
 
 /** Maps the name of each changed value to its content. `undefined` deletes the value. */
 export type ValueChanges = ReadonlyMap<string, unknown>;
-
-/** Receives a fraction from 0 to 1. The operation continues when the promise resolves. */
-export type ReportProgress = (fraction: number) => Promise<void>;
 
 function getValueKey(name: string, commitId: string): string {
   return `${KEY_PREFIX}v${SCHEMA_VERSION}:${name}:${commitId}`;
@@ -58,8 +60,19 @@ export async function readValue<T>(
   }
 }
 
-/** Keys that a failure leaves behind are unreferenced, and the cleanup of the next launch retries. */
-function ignoreCleanupFailure(): void {}
+function serializeValue(name: string, value: unknown): string {
+  const json = JSON.stringify(value);
+  const byteCount = new TextEncoder().encode(json).length;
+  if (byteCount <= MAX_VALUE_BYTES) return json;
+  throw new RangeError(
+    `Value "${name}" must have at most ${MAX_VALUE_BYTES} bytes, received ${byteCount}`,
+  );
+}
+
+/** Never rejects: keys that a failure leaves are unreferenced, and the next launch removes them. */
+async function removeKeys(storage: KeyValueStorage, keys: readonly string[]): Promise<void> {
+  if (keys.length > 0) await storage.removeItems(keys).catch(() => undefined);
+}
 
 /**
  * Writes the changed values under new keys, then the manifest, then removes the superseded keys.
@@ -82,15 +95,14 @@ export async function commitValues(
     if (value === undefined) {
       delete commitIds[name];
     } else {
-      await storage.setItem(getValueKey(name, commitId), JSON.stringify(value));
+      await storage.setItem(getValueKey(name, commitId), serializeValue(name, value));
       commitIds[name] = commitId;
     }
     writtenCount += 1;
     await reportProgress?.(writtenCount / changes.size);
   }
   await storage.setItem(MANIFEST_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION, commitIds }));
-  if (supersededKeys.length > 0)
-    await storage.removeItems(supersededKeys).catch(ignoreCleanupFailure);
+  await removeKeys(storage, supersededKeys);
   return commitIds;
 }
 
@@ -103,12 +115,13 @@ export async function removeUnreferencedKeys(
   storage: KeyValueStorage,
   manifest: Manifest,
 ): Promise<void> {
-  const liveKeys = new Set(Object.entries(manifest).map(([name, id]) => getValueKey(name, id)));
-  if (liveKeys.size === 0) return;
-  await listOwnKeys(storage)
-    .then((keys) => keys.filter((key) => key !== MANIFEST_KEY && !liveKeys.has(key)))
-    .then((keys) => (keys.length > 0 ? storage.removeItems(keys) : undefined))
-    .catch(ignoreCleanupFailure);
+  const liveKeys = Object.entries(manifest).map(([name, id]) => getValueKey(name, id));
+  if (liveKeys.length === 0) return;
+  const removableKeys = new Set(await listOwnKeys(storage).catch(() => []));
+  // If a live key is missing, the manifest is damaged, and another key may hold the lost value.
+  if (!liveKeys.every((key) => removableKeys.has(key))) return;
+  for (const key of [MANIFEST_KEY, ...liveKeys]) removableKeys.delete(key);
+  await removeKeys(storage, [...removableKeys]);
 }
 
 /** Returns every stored value verbatim, as JSON. A value whose read fails is `null`. */

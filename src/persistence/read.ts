@@ -13,13 +13,8 @@ import {
 } from './collections';
 import { UnreadableStorageError } from './errors';
 import { assertIntegrity } from './integrity';
-import {
-  type Manifest,
-  MANIFEST_KEY,
-  readManifest,
-  readValue,
-  type ReportProgress,
-} from './manifest';
+import { type Manifest, MANIFEST_KEY, readManifest, readValue } from './manifest';
+import type { ReportProgress } from './progress';
 import {
   getShardCollection,
   type HistoryCache,

@@ -10,12 +10,8 @@ import {
   parseRecord,
 } from './collections';
 import { assertIntegrity } from './integrity';
-import {
-  commitValues,
-  removeUnreferencedKeys,
-  type ReportProgress,
-  type StorageAccess,
-} from './manifest';
+import { commitValues, removeUnreferencedKeys, type StorageAccess } from './manifest';
+import type { ReportProgress } from './progress';
 import { loadShards, type StoredState } from './read';
 import {
   getShardCollection,
@@ -35,29 +31,23 @@ export interface Changes {
   revision: PlanRevision | null;
 }
 
-function listNewItems<T>(items: readonly T[], previousItems: unknown): T[] {
-  const knownItems = new Set(Array.isArray(previousItems) ? previousItems : []);
-  return items.filter((item) => !knownItems.has(item));
-}
+// A commit validates what it changes, because one invalid record makes its value unreadable.
 
-/** Validates what is new, because one invalid record would make the next launch unreadable. */
 function collectDataValues({ data: previousData, cache }: StoredState, data: AppData) {
   assertIntegrity(data);
-  const values = new Map<string, unknown>();
-  for (const name of DATA_COLLECTIONS) {
-    const value = data[name];
-    if (value === previousData[name] && name in cache.manifest) continue;
-    const isList = Array.isArray(value);
-    parseCollection(name, isList ? listNewItems<unknown>(value, previousData[name]) : value);
-    values.set(name, value);
-  }
-  return values;
+  const changedNames = DATA_COLLECTIONS.filter(
+    (name) => data[name] !== previousData[name] || !(name in cache.manifest),
+  );
+  return new Map<string, unknown>(
+    changedNames.map((name) => [name, parseCollection(name, data[name])]),
+  );
 }
 
 function validateShard(cache: HistoryCache, name: string, shard: Shard): void {
-  listNewItems(shard, cache.shards.get(name)).forEach((record, index) =>
-    parseRecord(getShardCollection(name), record, index),
-  );
+  const storedRecords = new Set(cache.shards.get(name));
+  shard.forEach((record, index) => {
+    if (!storedRecords.has(record)) parseRecord(getShardCollection(name), record, index);
+  });
 }
 
 /** Writes `changes` atomically and returns the new state. */
@@ -98,9 +88,10 @@ export async function replaceState(
 ): Promise<StoredState> {
   const values = new Map<string, unknown>(DATA_COLLECTIONS.map((name) => [name, data[name]]));
   for (const collection of HISTORY_COLLECTIONS) {
-    for (const [name, shard] of splitIntoShards(collection, history[collection])) {
-      values.set(name, sortByDate(shard));
-    }
+    // Each of these two steps takes tens of milliseconds for ten years of entries.
+    const shards = splitIntoShards(collection, history[collection]);
+    await reportProgress?.(0);
+    for (const [name, shard] of shards) values.set(name, sortByDate(shard));
     await reportProgress?.(0);
   }
   const manifest = await commitValues(access, {}, values, reportProgress);

@@ -9,7 +9,8 @@ import { getDefaultLanguage } from '@/domain/languages';
 import type { Achievement } from '@/domain/schemas';
 import { createInitialData } from '@/domain/settings';
 import { UnreadableStorageError } from '@/persistence/errors';
-import { removeUnreferencedKeys, type ReportProgress } from '@/persistence/manifest';
+import { removeUnreferencedKeys } from '@/persistence/manifest';
+import type { ReportProgress } from '@/persistence/progress';
 import { loadRange, readFullHistory, readState, type StoredState } from '@/persistence/read';
 import { EMPTY_CACHE } from '@/persistence/shards';
 import { replaceState } from '@/persistence/write';
@@ -20,7 +21,7 @@ import { createQueue } from './queue';
 
 export type StoreStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
 
-/** Unless `status` is "ready", `data` holds the defaults of a first launch and is never written. */
+/** Unless `status` is "ready", `data` is outdated or that of a first launch, and is never written. */
 export interface AppState extends StoredState {
   status: StoreStatus;
   today: IsoDate;
@@ -94,6 +95,11 @@ export function createAppStore(device: StoreDevice, getBuiltInName: GetBuiltInNa
     setState({ status: isNewerVersion ? 'newerVersion' : 'unreadable' });
   }
 
+  /** Publishes a failure before the next task starts, so that no write follows it. */
+  function enqueueRead(task: () => Promise<void>): Promise<void> {
+    return enqueue(() => task().catch(publishReadFailure));
+  }
+
   function enqueueIfReady<T>(task: (state: AppState) => Promise<T>): Promise<T> {
     return enqueue(async () => {
       const state = getState();
@@ -132,15 +138,18 @@ export function createAppStore(device: StoreDevice, getBuiltInName: GetBuiltInNa
     subscribe,
     replaceAllData,
 
-    launch: () =>
-      enqueue(async () => {
+    launch() {
+      const reading = enqueueRead(async () => {
         const state = (await readState(storage)) ?? createFirstLaunchState(device);
         setState({ ...state, status: 'ready', today: getToday() });
-        void enqueue(async () => {
-          const { status, cache } = getState();
-          if (status === 'ready') await removeUnreferencedKeys(storage, cache.manifest);
-        });
-      }).catch(publishReadFailure),
+      });
+      // No commit may precede the cleanup: after a failed one, the stored manifest is unknown.
+      void enqueue(async () => {
+        const { status, cache } = getState();
+        if (status === 'ready') await removeUnreferencedKeys(storage, cache.manifest);
+      });
+      return reading;
+    },
 
     dispatch: (action) =>
       enqueueIfReady(async (state) => {
@@ -156,10 +165,10 @@ export function createAppStore(device: StoreDevice, getBuiltInName: GetBuiltInNa
       }),
 
     loadHistory: (range) =>
-      enqueue(async () => {
+      enqueueRead(async () => {
         const { status, cache } = getState();
         if (status === 'ready') setState({ cache: await loadRange(storage, cache, range) });
-      }).catch(publishReadFailure),
+      }),
 
     readAllData: (reportProgress) =>
       enqueueIfReady(async ({ data, cache }) => ({

@@ -5,6 +5,7 @@ import { type Backup, serializeBackup } from '@/persistence/backupExport';
 import { readBackup } from '@/persistence/backupImport';
 import { type CsvNames, serializeLogCsv } from '@/persistence/csv';
 import { exportRawValues } from '@/persistence/manifest';
+import { scaleProgress } from '@/persistence/progress';
 
 import type { AppStore } from './appStore';
 import { createYieldingReporter } from './progress';
@@ -18,17 +19,27 @@ function getFileName({ clock }: Pick<Device, 'clock'>, baseName: string, extensi
   return `free-time-${baseName}-${toIsoDate(clock.getTime())}.${extension}`;
 }
 
+/** An export reads in the first half of its progress, and serializes in the second. */
+function createExportReporters(onProgress: OnProgress) {
+  const reportProgress = createYieldingReporter(onProgress);
+  return {
+    reportReading: scaleProgress(reportProgress, 0, 0.5),
+    reportSerializing: scaleProgress(reportProgress, 0.5, 1),
+  };
+}
+
 export async function createBackupFile(
   store: AppStore,
   device: Pick<Device, 'clock'>,
   onProgress: OnProgress,
 ) {
-  const content = await store.readAllData(createYieldingReporter(onProgress));
+  const { reportReading, reportSerializing } = createExportReporters(onProgress);
+  const content = await store.readAllData(reportReading);
   const exportedAt = new Date(device.clock.getTime()).toISOString();
   return {
     name: getFileName(device, 'backup', 'json'),
     mimeType: 'application/json',
-    content: serializeBackup({ exportedAt, ...content }),
+    content: await serializeBackup({ exportedAt, ...content }, reportSerializing),
   } as const;
 }
 
@@ -38,11 +49,12 @@ export async function createCsvFile(
   names: CsvNames,
   onProgress: OnProgress,
 ) {
-  const { data, history } = await store.readAllData(createYieldingReporter(onProgress));
+  const { reportReading, reportSerializing } = createExportReporters(onProgress);
+  const { data, history } = await store.readAllData(reportReading);
   return {
     name: getFileName(device, 'log', 'csv'),
     mimeType: 'text/csv',
-    content: serializeLogCsv(history.logEntries, data.activities, names),
+    content: await serializeLogCsv(history.logEntries, data.activities, names, reportSerializing),
   } as const;
 }
 

@@ -42,8 +42,9 @@ export function createLockStore(
 
   function handleStatusChange(appStatus: AppStatus): void {
     // The prompt itself makes iOS inactive, and can send Android to the background.
-    if (appStatus === 'background' && !getState().isAuthenticating)
+    if (appStatus === 'background' && !getState().isAuthenticating) {
       backgroundReading ??= readClocks();
+    }
     if (appStatus !== 'active') return setState({ appStatus });
 
     const hasTimedOut = backgroundReading !== null && shouldLock(backgroundReading, readClocks());
@@ -57,7 +58,8 @@ export function createLockStore(
     subscribe,
 
     start() {
-      setState({ appStatus: application.getStatus() });
+      // The data can be ready already, in which case the subscription below misses the launch.
+      setState({ appStatus: application.getStatus(), isLocked: isLockEnabled() });
       const unsubscribeFromStatus = application.subscribeToStatus(handleStatusChange);
       const unsubscribeFromData = appStore.subscribe((state, previousState) => {
         const hasLaunched = state.status === 'ready' && previousState.status !== 'ready';

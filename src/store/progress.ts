@@ -1,4 +1,4 @@
-import type { ReportProgress } from '@/persistence/manifest';
+import type { ReportProgress } from '@/persistence/progress';
 
 /** Returns a reporter that yields to the event loop after each report, so that the UI can respond. */
 export function createYieldingReporter(onProgress: (fraction: number) => void): ReportProgress {
