@@ -30,7 +30,7 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
 const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
   target: `./src/features/${feature}`,
   from: './src/features',
-  except: [`./${feature}`, './shared'],
+  except: [...new Set([`./${feature}`, './shared'])],
 }));
 
 const adapterZones = [

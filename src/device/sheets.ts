@@ -11,7 +11,7 @@ export interface Sheets {
   getScreenOptions(backgroundColor: string): NativeStackNavigationOptions;
   /**
    * The root view of a sheet route. It takes the height of `children`, scrolls when they exceed
-   * the window, and keeps them clear of the keyboard and the bottom inset. It adds no other padding.
+   * the window, and keeps them clear of the grabber, the keyboard and the bottom inset.
    */
   Container: ComponentType<SheetContainerProps>;
 }

@@ -1,0 +1,1 @@
+export { ActivityFormSheet as default } from '@/features/activities/ActivityFormSheet';

@@ -1,0 +1,1 @@
+export { CopyDaySheet as default } from '@/features/day-editor/CopyDaySheet';

@@ -1,0 +1,1 @@
+export { DayEditorScreen as default } from '@/features/day-editor/DayEditorScreen';

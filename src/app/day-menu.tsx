@@ -1,0 +1,1 @@
+export { DayMenuSheet as default } from '@/features/day-editor/DayMenuSheet';

@@ -1,0 +1,1 @@
+export { FocusEndSheet as default } from '@/features/focus/FocusEndSheet';

@@ -1,0 +1,1 @@
+export { FocusSetupSheet as default } from '@/features/focus/FocusSetupSheet';

@@ -1,0 +1,1 @@
+export { LogMenuSheet as default } from '@/features/log/LogMenuSheet';

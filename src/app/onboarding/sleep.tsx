@@ -1,0 +1,1 @@
+export { SleepStep as default } from '@/features/onboarding/SleepStep';

@@ -1,0 +1,1 @@
+export { TemplateStep as default } from '@/features/onboarding/TemplateStep';

@@ -1,0 +1,1 @@
+export { WeekdayStep as default } from '@/features/onboarding/DayStep';

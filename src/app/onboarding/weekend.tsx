@@ -1,0 +1,1 @@
+export { WeekendStep as default } from '@/features/onboarding/DayStep';

@@ -1,0 +1,1 @@
+export { ScenarioSheet as default } from '@/features/what-if/ScenarioSheet';

@@ -1,0 +1,1 @@
+export { SuggestedCutsScreen as default } from '@/features/what-if/SuggestedCutsScreen';

@@ -1,0 +1,1 @@
+export { WeekendDaysSheet as default } from '@/features/settings/WeekendDaysSheet';

@@ -1,0 +1,119 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getAchievementProgress } from '@/domain/achievements';
+import { CATEGORY_COLORS } from '@/domain/categories';
+import { toIsoDate } from '@/domain/dates';
+import { type Achievement, ACHIEVEMENT_KINDS } from '@/domain/schemas';
+import { useData, useToday } from '@/features/shared/services';
+import { StackHeader } from '@/features/shared/StackHeader';
+import { useFormatters } from '@/features/shared/useFormatters';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { ProgressRing } from '@/ui/ProgressRing';
+import { Screen } from '@/ui/Screen';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { COLORS, RADII } from '@/ui/theme';
+
+const BADGE_SIZE = 76;
+const RING_WIDTH = 6;
+
+const APPEARANCES = {
+  activities: { icon: Shapes, color: CATEGORY_COLORS.chores },
+  focus: { icon: Timer, color: CATEGORY_COLORS.study },
+  weekly_goal: { icon: Trophy, color: COLORS.light.accent },
+};
+
+function Badge({
+  badge: { kind, threshold, unlockedAt },
+  progress,
+}: {
+  badge: Achievement;
+  progress: number;
+}) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { icon, color } = APPEARANCES[kind];
+  const name = t(`achievements.badge.${kind}`, { count: threshold });
+  const detail = unlockedAt
+    ? formatDate(toIsoDate(Date.parse(unlockedAt)), 'medium')
+    : t('common.progress', { value: Math.min(progress, threshold), total: threshold });
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={t(unlockedAt ? 'achievements.unlockedLabel' : 'achievements.lockedLabel', {
+        name,
+        detail,
+      })}
+      align="center"
+      gap="sm"
+      style={styles.badge}
+    >
+      {unlockedAt ? (
+        <View style={[styles.medal, { backgroundColor: `${color}B8` }]}>
+          <View style={[styles.medalCenter, { backgroundColor: color }]}>
+            <Icon icon={icon} color="onActivity" size={32} />
+          </View>
+        </View>
+      ) : (
+        <ProgressRing
+          fraction={progress / threshold}
+          size={BADGE_SIZE}
+          strokeWidth={RING_WIDTH}
+          color={color}
+        >
+          <Icon icon={Lock} color="textMuted" size={24} />
+        </ProgressRing>
+      )}
+      <Column>
+        <Text variant="captionStrong" align="center">
+          {name}
+        </Text>
+        <Text variant="caption" color="textMuted" align="center">
+          {detail}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+export function AchievementsScreen() {
+  const { t } = useTranslation();
+  const data = useData();
+  const progress = getAchievementProgress(data, useToday());
+  return (
+    <Screen header={<StackHeader title={t('achievements.title')} />}>
+      {ACHIEVEMENT_KINDS.map((kind) => (
+        <Card key={kind}>
+          <Text variant="heading" role="heading">
+            {t(`achievements.kind.${kind}`)}
+          </Text>
+          <Row align="flex-start">
+            {data.achievements
+              .filter((badge) => badge.kind === kind)
+              .map((badge) => (
+                <Badge key={badge.id} badge={badge} progress={progress[kind]} />
+              ))}
+          </Row>
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { width: '33.3%' },
+  medal: { width: BADGE_SIZE, height: BADGE_SIZE, padding: RING_WIDTH, borderRadius: RADII.full },
+  medalCenter: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+});

@@ -1,0 +1,19 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+
+export function ReadFailure({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      isError
+      icon={TriangleAlert}
+      title={t('calendar.failureTitle')}
+      message={t('calendar.failureMessage')}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ActivityDifference } from '@/domain/comparison';
+import { ActivityRow } from '@/features/shared/ActivityRow';
+import { openActivity } from '@/features/shared/navigation';
+import { useFormatters } from '@/features/shared/useFormatters';
+import { ListCard } from '@/ui/List';
+import { Pill } from '@/ui/Pill';
+import { Column } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+function DifferenceRow({ difference }: { difference: ActivityDifference }) {
+  const { activityId, currentMinutes, idealMinutes, dailyDeltaMinutes, weeklyDeltaMinutes } =
+    difference;
+  const { t } = useTranslation();
+  const { formatDailyDelta, formatDuration, formatWeeklyDelta } = useFormatters();
+  const rowProps = { activityId, onPress: () => openActivity(activityId) };
+  if (dailyDeltaMinutes === 0) {
+    return (
+      <ActivityRow
+        {...rowProps}
+        subtitle={formatDuration(currentMinutes)}
+        value={t('compare.unchanged')}
+      />
+    );
+  }
+  const change = (
+    <Column align="flex-end" style={styles.change}>
+      <Pill
+        tone={dailyDeltaMinutes < 0 ? 'accent' : 'neutral'}
+        label={t('common.perDay', { duration: formatDailyDelta(dailyDeltaMinutes) })}
+      />
+      <Text variant="caption" color="textMuted" align="right">
+        {t('common.perWeek', { duration: formatWeeklyDelta(weeklyDeltaMinutes) })}
+      </Text>
+    </Column>
+  );
+  return (
+    <ActivityRow
+      {...rowProps}
+      subtitle={`${formatDuration(currentMinutes)} → ${formatDuration(idealMinutes)}`}
+      trailing={change}
+    />
+  );
+}
+
+export function DifferenceList({ differences }: { differences: readonly ActivityDifference[] }) {
+  if (differences.length === 0) return null;
+  return (
+    <ListCard>
+      {differences.map((difference) => (
+        <DifferenceRow key={difference.activityId} difference={difference} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ change: { gap: 2, maxWidth: '46%' } });

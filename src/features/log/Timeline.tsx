@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { IsoDate } from '@/domain/dates';
+import { getIntervalMinutes } from '@/domain/intervals';
+import type { LogEntry } from '@/domain/schemas';
+import { buildTimeline, type TimelineItem } from '@/domain/timeline';
+import { ActivityRow } from '@/features/shared/ActivityRow';
+import { useFormatters } from '@/features/shared/useFormatters';
+import { useIntervalText } from '@/features/shared/useIntervalText';
+import { Icon } from '@/ui/Icon';
+import { ListCard, ListRow } from '@/ui/List';
+import { RADII, SIZES, useColors } from '@/ui/theme';
+
+function TimelineRow({ date, item }: { date: IsoDate; item: TimelineItem }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDuration } = useFormatters();
+  const { entry, startTime, zoneOffset } = item;
+  const timeText = useIntervalText()(item, zoneOffset);
+  const minutes = getIntervalMinutes(item);
+  if (entry) {
+    return (
+      <ActivityRow
+        isValueStrong
+        activityId={entry.activityId}
+        subtitle={
+          entry.source === 'manual' ? timeText : `${timeText} · ${t(`log.source.${entry.source}`)}`
+        }
+        value={formatDuration(minutes)}
+        onPress={() => router.push({ pathname: '/entry', params: { date, entryId: entry.id } })}
+      />
+    );
+  }
+  const tile = (
+    <View style={[styles.gapTile, { borderColor: colors.textMuted }]}>
+      <Icon icon={Plus} color="textMuted" />
+    </View>
+  );
+  return (
+    <ListRow
+      isValueStrong
+      leading={tile}
+      title={t('log.unlogged')}
+      titleColor="textMuted"
+      subtitle={timeText}
+      value={formatDuration(minutes)}
+      accessibilityHint={t('log.addEntry')}
+      onPress={() =>
+        router.push({
+          pathname: '/entry',
+          params: { date, startTime, minutes, zoneOffset: zoneOffset ?? '' },
+        })
+      }
+    />
+  );
+}
+
+export function Timeline({ date, entries }: { date: IsoDate; entries: readonly LogEntry[] }) {
+  return (
+    <ListCard>
+      {buildTimeline(entries).map((item) => (
+        <TimelineRow key={item.entry?.id ?? item.startTime} date={date} item={item} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  gapTile: {
+    width: SIZES.tile,
+    height: SIZES.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADII.tile,
+  },
+});

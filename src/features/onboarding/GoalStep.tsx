@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { GoalField, useSuggestedGoalHours } from '@/features/shared/GoalField';
+import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { actions } from '@/store/actions';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Screen } from '@/ui/Screen';
+
+import { useOnboardingDraft } from './draft';
+import { StepHeader, StepTitle } from './StepHeader';
+
+export function GoalStep() {
+  const { t } = useTranslation();
+  const suggestedHours = useSuggestedGoalHours();
+  const [draft, updateDraft] = useOnboardingDraft();
+  const runAction = useRunExclusiveAction();
+  const goalHours = draft.goalHours === undefined ? suggestedHours : draft.goalHours;
+
+  async function finishOnboarding(weeklyFreeHours: number) {
+    if (!(await runAction(actions.updateGoal({ weeklyFreeHours })))) return;
+    await runAction(actions.updateSettings({ onboardingDone: true }));
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={t('onboarding.setGoal')}
+        disabled={goalHours === null}
+        onPress={() => finishOnboarding(goalHours ?? 0)}
+      />
+      <Button
+        variant="plain"
+        label={t('onboarding.skipGoal')}
+        onPress={() => finishOnboarding(0)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<StepHeader step="goal" />} footer={footer}>
+      <StepTitle title={t('onboarding.goalTitle')} subtitle={t('onboarding.goalMessage')} />
+      <Card>
+        <GoalField hours={goalHours} onChange={(hours) => updateDraft({ goalHours: hours })} />
+      </Card>
+    </Screen>
+  );
+}

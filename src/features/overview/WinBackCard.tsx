@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { getRecoverableTime } from '@/domain/comparison';
+import { useGetAppearance } from '@/features/shared/activityAppearance';
+import { CalloutCard } from '@/features/shared/CalloutCard';
+import { useData } from '@/features/shared/services';
+import { useFormatters } from '@/features/shared/useFormatters';
+
+export function WinBackCard() {
+  const { t } = useTranslation();
+  const { formatWeeklyAmount } = useFormatters();
+  const getAppearance = useGetAppearance();
+  const { source, minutes, largestActivityId } = getRecoverableTime(useData());
+  if (minutes === 0 || largestActivityId === null) return null;
+  return (
+    <CalloutCard
+      title={t('overview.winBack', { duration: formatWeeklyAmount(minutes) })}
+      subtitle={t('overview.winBackSource', { name: getAppearance(largestActivityId).name })}
+      onPress={() => router.navigate(source === 'ideal' ? '/compare' : '/suggested-cuts')}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { SPACING, useColors } from '@/ui/theme';
+
+/** Replaces the navigator after a rendering error. It shows no user data, so it needs no lock. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={styles.content}
+    >
+      <EmptyState
+        isError
+        icon={TriangleAlert}
+        title={t('recovery.crashTitle')}
+        message={t('recovery.crashMessage')}
+      >
+        <Button label={t('common.retry')} onPress={retry} />
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+});

@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Clock from 'lucide-react-native/icons/clock';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlayHaptic } from '@/ui/haptics';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { RADII, SIZES, SPACING, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+export const TABS = [
+  { name: 'index', labelKey: 'tabs.overview', icon: ChartPie },
+  { name: 'compare', labelKey: 'tabs.compare', icon: Columns2 },
+  { name: 'what-if', labelKey: 'tabs.whatIf', icon: SlidersHorizontal },
+  { name: 'log', labelKey: 'tabs.log', icon: Clock },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const playHaptic = usePlayHaptic();
+  const selectedName = state.routes[state.index]?.name;
+  const barStyle = {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    paddingBottom: Math.max(insets.bottom, SPACING.xs),
+  };
+  return (
+    <View role="tablist" style={[styles.bar, barStyle]}>
+      {TABS.map(({ name, labelKey, icon }) => {
+        const isSelected = name === selectedName;
+        const color = isSelected ? 'accent' : 'textMuted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            style={styles.tab}
+            onPress={() => {
+              playHaptic('tick');
+              navigation.navigate(name);
+            }}
+          >
+            <View
+              style={[
+                styles.indicator,
+                { backgroundColor: isSelected ? colors.accentMuted : colors.surface },
+              ]}
+            >
+              <Icon icon={icon} color={color} size={21} />
+            </View>
+            <Text variant="label" color={color} numberOfLines={1}>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: SIZES.target, paddingTop: SPACING.sm },
+  indicator: {
+    width: 58,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+});

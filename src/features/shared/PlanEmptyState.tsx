@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import type { IconComponent } from '@/ui/Icon';
+
+/** Shown by every screen that needs a Current plan while there is none. */
+export function PlanEmptyState({
+  message,
+  icon = ChartPie,
+}: {
+  message: string;
+  icon?: IconComponent;
+}) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={icon} title={t('planEmpty.title')} message={message}>
+      <Button label={t('planEmpty.describe')} onPress={() => router.push('/day-editor')} />
+      <Button
+        variant="plain"
+        label={t('templates.start')}
+        onPress={() => router.push('/templates')}
+      />
+    </EmptyState>
+  );
+}

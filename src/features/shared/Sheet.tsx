@@ -1,0 +1,56 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { OnSurfaceContext, SPACING, useColors } from '@/ui/theme';
+
+import { LockableView } from './LockableView';
+import { useCloseRoute } from './navigation';
+import { useServices } from './services';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every sheet route. */
+export function Sheet({ title, subtitle, leading, children }: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { sheets } = useServices().device;
+  const closeRoute = useCloseRoute();
+  return (
+    <sheets.Container backgroundColor={colors.surface}>
+      <OnSurfaceContext value>
+        {/* iOS presents a sheet outside the root view, whose lock therefore does not hide it. */}
+        <LockableView style={styles.content} onAccessibilityEscape={closeRoute}>
+          <Row gap="md">
+            {leading}
+            <Column fill>
+              <Text variant="figure" role="heading">
+                {title}
+              </Text>
+              {subtitle && (
+                <Text variant="caption" color="textMuted">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon={X} label={t('common.close')} onPress={closeRoute} />
+          </Row>
+          {children}
+        </LockableView>
+      </OnSurfaceContext>
+    </sheets.Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+});

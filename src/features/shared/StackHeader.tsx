@@ -1,0 +1,31 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/ui/Button';
+import { BarHeader } from '@/ui/Header';
+import { Text } from '@/ui/Text';
+
+import { useCloseRoute } from './navigation';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const closeRoute = useCloseRoute();
+  return <IconButton icon={ChevronLeft} label={t('common.back')} onPress={closeRoute} />;
+}
+
+interface StackHeaderProps {
+  title: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function StackHeader({ title, leading = <BackButton />, trailing }: StackHeaderProps) {
+  return (
+    <BarHeader leading={leading} trailing={trailing}>
+      <Text variant="heading" role="heading" align="center">
+        {title}
+      </Text>
+    </BarHeader>
+  );
+}

@@ -1,0 +1,113 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { startPlan } from '@/domain/onboarding';
+import { getPlan, getWeeklyFreeMinutes } from '@/domain/plan';
+import { TEMPLATE_IDS, type TemplateId } from '@/domain/templates';
+import { createBuiltInNameGetter } from '@/i18n/activityName';
+import { Donut } from '@/ui/Donut';
+import { usePlayHaptic } from '@/ui/haptics';
+import { CheckIndicator } from '@/ui/SelectionRows';
+import { Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { RADII, SPACING, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { getDaySegments } from './daySegments';
+import { DonutCaption } from './DonutCaption';
+import { useData } from './services';
+import { useFormatters } from './useFormatters';
+
+const DONUT_SIZE = 104;
+
+/** Returns the data that applying a template to a blank plan gives, with temporary IDs. */
+export function useTemplatePreview(templateId: TemplateId | null) {
+  const { t } = useTranslation();
+  const idCounter = { count: 0 };
+  const context = {
+    now: 0,
+    createId: () => String((idCounter.count += 1)),
+    getBuiltInName: createBuiltInNameGetter(t),
+  };
+  return startPlan(useData(), templateId, context);
+}
+
+interface TemplateCardProps {
+  templateId: TemplateId;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TemplateCard({ templateId, isSelected, onPress }: TemplateCardProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatWeeklyFree } = useFormatters();
+  const preview = useTemplatePreview(templateId);
+  const plan = getPlan(preview);
+  const name = t(`templates.name.${templateId}`);
+  const hours = formatWeeklyFree(getWeeklyFreeMinutes(plan));
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${name}, ${t('common.freePerWeek', { hours })}`}
+      style={[
+        styles.card,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isSelected ? colors.accent : colors.surface,
+        },
+      ]}
+      onPress={onPress}
+    >
+      <Donut segments={getDaySegments(plan.weekday, preview.activities)} size={DONUT_SIZE}>
+        <DonutCaption value={hours} caption={t('common.free')} />
+      </Donut>
+      <Text variant="bodyStrong" align="center">
+        {name}
+      </Text>
+      {isSelected && (
+        <View style={styles.check}>
+          <CheckIndicator isChecked />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface TemplateGridProps {
+  selectedId: TemplateId | null;
+  onSelect: (templateId: TemplateId) => void;
+}
+
+export function TemplateGrid({ selectedId, onSelect }: TemplateGridProps) {
+  const playHaptic = usePlayHaptic();
+  return (
+    <Row role="radiogroup" wrap gap="md" align="stretch">
+      {TEMPLATE_IDS.map((templateId) => (
+        <TemplateCard
+          key={templateId}
+          templateId={templateId}
+          isSelected={templateId === selectedId}
+          onPress={() => {
+            playHaptic('tick');
+            onSelect(templateId);
+          }}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderWidth: 2,
+    borderRadius: RADII.card,
+  },
+  check: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

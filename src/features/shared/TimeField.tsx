@@ -1,0 +1,58 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { getMinuteOfDay, toLocalDate } from '@/domain/dates';
+import { Chip } from '@/ui/Chip';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+import { DateTimePicker } from './DateTimePicker';
+import { useFormatters } from './useFormatters';
+
+/** A date without a clock change in any time zone, on which every time of day exists. */
+const REFERENCE_DATE = '2001-01-01';
+
+interface TimeFieldProps {
+  label: string;
+  detail?: string;
+  minuteOfDay: number;
+  onChange: (minuteOfDay: number) => void;
+}
+
+export function TimeField({ label, detail, minuteOfDay, onChange }: TimeFieldProps) {
+  const timeText = useFormatters().formatMinuteOfDay(minuteOfDay);
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <Column gap="sm">
+      <Row gap="md">
+        <Column fill>
+          <Text variant="bodyStrong">{label}</Text>
+          {detail && (
+            <Text variant="caption" color="textMuted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+        <Chip
+          icon={Clock}
+          label={timeText}
+          accessibilityLabel={`${label}: ${timeText}`}
+          isSelected={isPicking}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsPicking(!isPicking);
+          }}
+        />
+      </Row>
+      {isPicking && (
+        <DateTimePicker
+          mode="time"
+          value={toLocalDate(REFERENCE_DATE, minuteOfDay)}
+          onChange={(value) => onChange(getMinuteOfDay(value))}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { type ActivityChoice, getNextColor, listSuggestedKeys } from '@/domain/activities';
+import { BUILT_IN_CATEGORIES } from '@/domain/builtInActivities';
+import { createBuiltInNameGetter } from '@/i18n/activityName';
+
+import { useGetAppearance } from './activityAppearance';
+import { useCollection } from './services';
+
+export function toExistingChoice(activityId: string): ActivityChoice {
+  return { kind: 'existing', activityId };
+}
+
+/** Returns a string that identifies `choice` among the options of a form. */
+export function getChoiceKey(choice: ActivityChoice): string {
+  switch (choice.kind) {
+    case 'existing':
+      return `existing:${choice.activityId}`;
+    case 'builtIn':
+      return `builtIn:${choice.builtInKey}`;
+    case 'new':
+      return `new:${choice.name.trim().toLowerCase()}`;
+  }
+}
+
+/** Returns the common activities that the user does not have yet. */
+export function useSuggestedChoices(): ActivityChoice[] {
+  const { t } = useTranslation();
+  return listSuggestedKeys(useCollection('activities'), createBuiltInNameGetter(t)).map(
+    (builtInKey) => ({ kind: 'builtIn', builtInKey }),
+  );
+}
+
+/** Returns the function that gives the name and colour that a choice has, or will have once saved. */
+export function useDescribeChoice(): (choice: ActivityChoice) => { name: string; color: string } {
+  const { t } = useTranslation();
+  const activities = useCollection('activities');
+  const getAppearance = useGetAppearance();
+  return (choice) => {
+    switch (choice.kind) {
+      case 'existing':
+        return getAppearance(choice.activityId);
+      case 'builtIn':
+        return {
+          name: t(`builtIn.${choice.builtInKey}`),
+          color: getNextColor(activities, BUILT_IN_CATEGORIES[choice.builtInKey]),
+        };
+      case 'new':
+        return { name: choice.name.trim(), color: getNextColor(activities, choice.category) };
+    }
+  };
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { DAY_TYPES, type DayType } from '@/domain/schemas';
+
+/** Returns the function that gives text such as "8 h weekday · 9 h weekend". It omits a value of 0. */
+export function useDayMinutesText(formatValue: (minutes: number) => string) {
+  const { t } = useTranslation();
+  return (getMinutes: (dayType: DayType) => number): string =>
+    DAY_TYPES.filter((dayType) => getMinutes(dayType) !== 0)
+      .map((dayType) => t(`durationOn.${dayType}`, { duration: formatValue(getMinutes(dayType)) }))
+      .join(' · ');
+}

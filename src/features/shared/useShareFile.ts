@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TextFile } from '@/device/files';
+
+import { useServices } from './services';
+
+/** Returns the function that opens the share sheet. It reports no success, which the system hides. */
+export function useShareFile(): (pendingFile: Promise<TextFile>) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { device, toastStore } = useServices();
+  return (pendingFile) =>
+    pendingFile
+      .then((file) => device.files.shareFile(file))
+      .then(
+        () => true,
+        () => {
+          toastStore.showToast({ kind: 'error', message: t('errors.export') });
+          return false;
+        },
+      );
+}
