@@ -12,6 +12,7 @@ interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   dotColor?: string;
+  isDotHollow?: boolean;
   /** Marks the chip as an action in the accent colour. */
   icon?: IconComponent;
   role?: 'button' | 'radio' | 'checkbox';
@@ -27,6 +28,7 @@ export function Chip({
   label,
   accessibilityLabel,
   dotColor,
+  isDotHollow,
   icon,
   role = 'button',
   isSelected = false,
@@ -55,7 +57,7 @@ export function Chip({
         onPress();
       }}
     >
-      {dotColor && <Dot color={dotColor} />}
+      {dotColor && <Dot color={dotColor} isHollow={isDotHollow} />}
       {icon && <Icon icon={icon} color={color} size={16} />}
       <Text variant="bodyStrong" color={color} numberOfLines={1}>
         {label}

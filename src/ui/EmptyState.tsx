@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, isError, children }: EmptySta
   }));
   return (
     <Card style={styles.card}>
-      <Donut segments={segments} size={isCompact ? 96 : 132}>
+      <Donut segments={segments} size={isCompact ? 88 : 120}>
         <Icon icon={icon} color={isError ? 'danger' : 'accent'} size={isCompact ? 30 : 40} />
       </Donut>
       <Column gap="sm">
@@ -51,6 +51,12 @@ export function EmptyState({ icon, title, message, isError, children }: EmptySta
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: SPACING.xxl, paddingHorizontal: SPACING.xl },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+  },
   actions: { minWidth: '80%', maxWidth: '100%' },
 });

@@ -5,18 +5,24 @@ import { DURATIONS_MS } from './motion';
 import { Text } from './Text';
 import type { ColorName } from './theme';
 import { TYPOGRAPHY } from './typography';
+import { useIsCompact } from './useIsCompact';
 
-const UNIT_FONT_SIZE = 24;
+const UNIT_SCALE = 0.43;
+const MAX_SHORT_LENGTH = 8;
+const LONG_TEXT_SCALE = 0.75;
+const COMPACT_SCALE = 0.8;
 
 interface FigureProps {
   /** Numbers with their units, such as "31.5 h" or "+1 h 40 min". */
   text: string;
   variant?: 'display' | 'title';
   color?: ColorName;
+  scale?: number;
 }
 
 /** A large figure that settles into place when it changes. The display variant has smaller units. */
-export function Figure({ text, variant = 'display', color }: FigureProps) {
+export function Figure({ text, variant = 'display', color, scale = 1 }: FigureProps) {
+  const isCompact = useIsCompact();
   const progress = useSharedValue(1);
   const previousText = useRef(text);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -33,10 +39,23 @@ export function Figure({ text, variant = 'display', color }: FigureProps) {
 
   // The capture group puts each unit at an odd index.
   const parts = variant === 'display' ? text.split(/(\s[^\d\s]+\s?)/) : [text];
-  const unitStyle = { ...TYPOGRAPHY.display, fontSize: UNIT_FONT_SIZE, letterSpacing: 0 };
+  const isLong = variant === 'display' && text.length > MAX_SHORT_LENGTH;
+  // The line height stays the same, so that the controls below never move with the value.
+  const fontSize =
+    TYPOGRAPHY[variant].fontSize *
+    scale *
+    (isLong ? LONG_TEXT_SCALE : 1) *
+    (isCompact ? COMPACT_SCALE : 1);
+  const unitStyle = { fontSize: fontSize * UNIT_SCALE, letterSpacing: 0 };
   return (
     <Animated.View style={[{ flexShrink: 1 }, animatedStyle]}>
-      <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={variant}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize }}
+      >
         {parts.map((part, index) =>
           index % 2 === 0 ? (
             part

@@ -46,8 +46,9 @@ export function IconTile({
   );
 }
 
-export function Dot({ color }: { color: string }) {
-  return <View style={[styles.dot, { backgroundColor: color }]} />;
+export function Dot({ color, isHollow }: { color: string; isHollow?: boolean }) {
+  const fill = isHollow ? { borderWidth: 2, borderColor: color } : { backgroundColor: color };
+  return <View style={[styles.dot, fill]} />;
 }
 
 const styles = StyleSheet.create({

@@ -44,6 +44,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   value?: string;
   /** Shows `value` as a figure rather than as a secondary detail. */
   isValueStrong?: boolean;
+  valueColor?: ColorName;
   trailing?: ReactNode;
   hasChevron?: boolean;
 }
@@ -55,6 +56,7 @@ export function ListRow({
   leading,
   value,
   isValueStrong,
+  valueColor = isValueStrong ? titleColor : 'textMuted',
   trailing,
   hasChevron,
   style,
@@ -76,7 +78,7 @@ export function ListRow({
       {value && (
         <Text
           variant={isValueStrong ? 'bodyStrong' : 'body'}
-          color={isValueStrong ? titleColor : 'textMuted'}
+          color={valueColor}
           align="right"
           style={styles.value}
         >

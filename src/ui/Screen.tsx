@@ -30,7 +30,9 @@ function Footer({ children }: { children?: ReactNode }) {
       ref={footerRef}
       collapsable={false}
       style={
-        children ? [styles.footer, { paddingBottom }] : { height: isInTab ? 0 : insets.bottom }
+        children
+          ? [styles.footer, { paddingBottom }]
+          : [styles.marker, { bottom: isInTab ? 0 : insets.bottom }]
       }
       onLayout={measureFooter}
     >
@@ -57,10 +59,11 @@ export function Screen({ header, footer, hasOwnScroll, scrollResetKey, children 
   }, [scrollResetKey]);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const bottomInset = use(InTabContext) || footer ? 0 : insets.bottom;
   const screenStyle = { backgroundColor: colors.background, paddingTop: insets.top };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, screenStyle]}>
-      {header}
+      {header ?? <View style={styles.headerSpacer} />}
       {hasOwnScroll ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -69,7 +72,7 @@ export function Screen({ header, footer, hasOwnScroll, scrollResetKey, children 
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           style={styles.fill}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}
         >
           {children}
         </ScrollView>
@@ -81,11 +84,12 @@ export function Screen({ header, footer, hasOwnScroll, scrollResetKey, children 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  headerSpacer: { height: SPACING.lg },
+  marker: { position: 'absolute' },
   content: {
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
   },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

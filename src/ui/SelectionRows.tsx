@@ -15,8 +15,7 @@ function SwitchIndicator({ isOn, isDisabled }: { isOn: boolean; isDisabled: bool
   const offset = useEasedValue(isOn ? THUMB_TRAVEL : 0, { durationMs: DURATIONS_MS.short });
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const trackStyle = {
-    backgroundColor: isOn ? colors.accent : colors.surfaceMuted,
-    borderColor: isOn ? colors.accent : colors.border,
+    backgroundColor: isOn ? colors.accent : colors.controlOff,
     opacity: isDisabled ? 0.4 : 1,
   };
   return (
@@ -24,7 +23,7 @@ function SwitchIndicator({ isOn, isDisabled }: { isOn: boolean; isDisabled: bool
       <Animated.View
         style={[
           styles.thumb,
-          { backgroundColor: isOn ? colors.onAccent : colors.textMuted },
+          { backgroundColor: isOn ? colors.onAccent : colors.onActivity },
           thumbStyle,
         ]}
       />
@@ -36,7 +35,7 @@ export function CheckIndicator({ isChecked }: { isChecked: boolean }) {
   const colors = useColors();
   const style = isChecked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { borderColor: colors.border };
+    : { borderColor: colors.controlOff };
   return (
     <View style={[styles.check, style]}>
       {isChecked && <Icon icon={Check} color="onAccent" size={15} />}
@@ -74,8 +73,8 @@ export function SelectionRow({ role, isChecked, onPress, ...props }: SelectionRo
 }
 
 const styles = StyleSheet.create({
-  track: { width: 51, height: 31, padding: 3, borderWidth: 1, borderRadius: RADII.full },
-  thumb: { width: 23, height: 23, borderRadius: RADII.full },
+  track: { width: 51, height: 31, padding: 3, borderRadius: RADII.full },
+  thumb: { width: 25, height: 25, borderRadius: RADII.full },
   check: {
     width: 24,
     height: 24,

@@ -21,6 +21,7 @@ const LIGHT_COLORS = {
   danger: '#B9322A',
   dangerMuted: '#FBE6E3',
   onActivity: '#FFFFFF',
+  controlOff: '#B5BAB4',
   toast: '#14201C',
 };
 
@@ -44,6 +45,7 @@ const DARK_COLORS: Colors = {
   warningMuted: '#372A11',
   danger: '#FF8E84',
   dangerMuted: '#3A1B18',
+  controlOff: '#4E5C56',
   toast: '#3A4742',
 };
 

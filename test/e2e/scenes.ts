@@ -282,7 +282,16 @@ export const SCENES: Record<string, Scene> = {
     route: '/review',
     prepare: repeatStep(pressButton('review.previousWeek'), 2),
   },
-  'review-first-week': { route: '/review', fixture: 'first-week' },
+  'review-no-data': { route: '/review', fixture: 'first-week' },
+  'review-single-week': {
+    route: '/log',
+    fixture: 'first-week',
+    prepare: runSteps(
+      pressButton('checkIn.todayAsPlanned'),
+      (app) => app.pressControl('tab', app.t('tabs.overview')),
+      pressButton('review.title'),
+    ),
+  },
   'review-no-plan': { route: '/review', fixture: 'no-plan' },
   'review-crowded': { route: '/review', fixture: 'crowded' },
 

@@ -64,6 +64,8 @@ export function ActivitySheet() {
   const { requestConfirmation } = useDialogs();
   if (!activity) return <MissingRecordSheet />;
   const activityId = activity.id;
+  const name = formatActivityName(activity, t);
+  const categoryName = t(`category.${activity.category}`);
 
   async function deleteActivity() {
     const isConfirmed = await requestConfirmation({
@@ -80,8 +82,8 @@ export function ActivitySheet() {
 
   return (
     <Sheet
-      title={formatActivityName(activity, t)}
-      subtitle={t(`category.${activity.category}`)}
+      title={name}
+      subtitle={categoryName === name ? undefined : categoryName}
       leading={<ActivityTile activityId={activityId} size={48} />}
     >
       <ActivityPlan activity={activity} />

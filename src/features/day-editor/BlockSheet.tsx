@@ -2,18 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ActivityChoice, listUserActivities } from '@/domain/activities';
 import { getFreeMinutesAfterSave } from '@/domain/blocks';
-import { getActivityMinutes, getDayBlocks } from '@/domain/plan';
+import { getDayBlocks } from '@/domain/plan';
 import { findById } from '@/domain/records';
 import { MIN_BLOCK_MINUTES, type PlanBlock } from '@/domain/schemas';
-import { toExistingChoice, useSuggestedChoices } from '@/features/shared/activityOptions';
+import { getChoiceKey, toExistingChoice } from '@/features/shared/activityOptions';
 import { ActivityPicker } from '@/features/shared/ActivityPicker';
 import { DURATION_PRESETS, DurationField } from '@/features/shared/DurationField';
 import { useCollection } from '@/features/shared/services';
 import { Sheet } from '@/features/shared/Sheet';
 import { SheetActions } from '@/features/shared/SheetActions';
 import { getTypedName, useValidChoice } from '@/features/shared/useActivityNameError';
+import { useBlockOptions } from '@/features/shared/useBlockOptions';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
 import { actions } from '@/store/actions';
@@ -23,34 +23,36 @@ import { useDayParams } from './useDayParams';
 
 const DEFAULT_MINUTES = 60;
 
-/** Returns the block's own activity, those that the day lacks, the suggestions, then the rest. */
-function useBlockOptions(
+/** Returns the options as at opening, with the initial choice first. */
+function useOpeningOptions(
   dayBlocks: readonly PlanBlock[],
   block: PlanBlock | undefined,
-): ActivityChoice[] {
-  const suggestedChoices = useSuggestedChoices();
-  const otherIds = listUserActivities(useCollection('activities'))
-    .map((activity) => activity.id)
-    .filter((id) => id !== block?.activityId);
-  const isPlanned = (activityId: string) => getActivityMinutes(dayBlocks, activityId) > 0;
-  return [
-    ...(block ? [toExistingChoice(block.activityId)] : []),
-    ...otherIds.filter((id) => !isPlanned(id)).map(toExistingChoice),
-    ...suggestedChoices,
-    ...otherIds.filter(isPlanned).map(toExistingChoice),
-  ];
+  choiceKey: string | undefined,
+) {
+  const { unplanned, planned } = useBlockOptions(dayBlocks);
+  const initialChoice = block
+    ? toExistingChoice(block.activityId)
+    : unplanned.find((option) => getChoiceKey(option) === choiceKey);
+  const initialKey = initialChoice && getChoiceKey(initialChoice);
+  const otherOptions = [...unplanned, ...planned].filter(
+    (option) => getChoiceKey(option) !== initialKey,
+  );
+  return useState({
+    initialChoice,
+    options: initialChoice ? [initialChoice, ...otherOptions] : otherOptions,
+  })[0];
 }
 
 export function BlockSheet() {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const day = useDayParams();
-  const { blockId } = useLocalSearchParams<{ blockId?: string }>();
+  const { blockId, choiceKey } = useLocalSearchParams<{ blockId?: string; choiceKey?: string }>();
   // The blocks at opening: after a save, the closing sheet must not count the new block twice.
   const [dayBlocks] = useState(getDayBlocks(useCollection('planBlocks'), day));
   const block = findById(dayBlocks, blockId);
-  const [options] = useState(useBlockOptions(dayBlocks, block));
-  const [choice, setChoice] = useState(block ? toExistingChoice(block.activityId) : null);
+  const { initialChoice, options } = useOpeningOptions(dayBlocks, block, choiceKey);
+  const [choice, setChoice] = useState(initialChoice ?? null);
   const [minutes, setMinutes] = useState<number | null>(block?.minutes ?? DEFAULT_MINUTES);
   const submitAction = useSubmitAction({ hasTypedText: getTypedName(choice) !== '' });
 
@@ -66,7 +68,7 @@ export function BlockSheet() {
     >
       <ActivityPicker
         options={options}
-        collapsedCount={block ? 1 : 6}
+        collapsedCount={initialChoice ? 1 : 5}
         value={choice}
         onChange={setChoice}
       />

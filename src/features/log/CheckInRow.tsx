@@ -32,7 +32,7 @@ export function CheckInRow({ item, onChange }: CheckInRowProps) {
   return (
     <Row wrap justify="flex-end" style={styles.row}>
       <Row accessible gap="sm" style={styles.name}>
-        <Dot color={color} />
+        <Dot color={color} isHollow={activity.kind !== 'existing'} />
         <Column fill>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="textMuted">

@@ -112,7 +112,7 @@ function CheckInForm({ report }: { report: DayReport }) {
     <Sheet {...sheetText}>
       <FreeTimeSummary
         freeMinutes={Math.max(0, freeMinutes)}
-        detail={t('common.plannedDuration', {
+        detail={t('common.plannedFree', {
           duration: formatDuration(report.plannedFreeMinutes),
         })}
       />

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +44,7 @@ export function ConfirmedDayCard({
               text={t('common.freeDuration', { duration: formatDuration(freeMinutes) })}
             />
             <Text variant="caption" color="onHeroMuted">
-              {t('common.plannedDuration', { duration: formatDuration(report.plannedFreeMinutes) })}
+              {t('common.plannedFree', { duration: formatDuration(report.plannedFreeMinutes) })}
             </Text>
           </Column>
           <Icon icon={Pencil} color="onHeroMuted" />
@@ -84,6 +85,7 @@ export function PlanActualCard({ report }: { report: DayReport }) {
             {hiddenCount > 0 && (
               <Button
                 variant="plainMuted"
+                icon={ChevronDown}
                 label={t('log.morePlanned', { count: hiddenCount })}
                 onPress={() => setIsExpanded(true)}
               />

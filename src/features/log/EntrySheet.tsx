@@ -88,7 +88,11 @@ function EntryForm({
       />
       <TimeField
         label={t('entry.start')}
-        detail={getIntervalText(createInterval(startTime, input.minutes), zoneOffset)}
+        detail={
+          minutes === null
+            ? undefined
+            : getIntervalText(createInterval(startTime, minutes), zoneOffset)
+        }
         minuteOfDay={getZonedMinuteOfDay(startTime, zoneOffset)}
         onChange={(minuteOfDay) => setStartTime(getZonedTime(date, minuteOfDay, zoneOffset))}
       />

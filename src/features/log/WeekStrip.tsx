@@ -106,11 +106,12 @@ export function WeekStrip({ week, selectedDate, confirmedDates, onSelect }: Week
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.xs },
+  strip: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: SPACING.xs },
   day: { flex: 1, maxWidth: 48, alignItems: 'center', paddingVertical: 9, borderRadius: 20 },
   badge: {
     position: 'absolute',
-    bottom: -8,
+    top: -3,
+    right: -3,
     width: 19,
     height: 19,
     alignItems: 'center',

@@ -1,14 +1,44 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { type DayKey, getDayBlocks } from '@/domain/plan';
+
 import type { DayType } from '@/domain/schemas';
+import { getChoiceKey, useDescribeChoice } from '@/features/shared/activityOptions';
 import { AddBlockButton, BlockList } from '@/features/shared/BlockList';
 import { DaySummaryCard } from '@/features/shared/DaySummaryCard';
+import { useCollection } from '@/features/shared/services';
+import { useBlockOptions } from '@/features/shared/useBlockOptions';
 import { Button, ButtonRow } from '@/ui/Button';
+import { Chip, ChipGroup } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
 
 import { StepHeader, StepTitle } from './StepHeader';
+
+const SUGGESTION_COUNT = 8;
+
+/** The activities that the day lacks. A tap opens the block sheet with that activity selected. */
+function Suggestions({ day }: { day: DayKey }) {
+  const describeChoice = useDescribeChoice();
+  const { unplanned } = useBlockOptions(getDayBlocks(useCollection('planBlocks'), day));
+  return (
+    <ChipGroup>
+      {unplanned.slice(0, SUGGESTION_COUNT).map((choice) => {
+        const choiceKey = getChoiceKey(choice);
+        return (
+          <Chip
+            key={choiceKey}
+            icon={Plus}
+            label={describeChoice(choice).name}
+            onPress={() => router.push({ pathname: '/block', params: { ...day, choiceKey } })}
+          />
+        );
+      })}
+    </ChipGroup>
+  );
+}
 
 function DayStep({ dayType, nextPath }: { dayType: DayType; nextPath: string }) {
   const { t } = useTranslation();
@@ -30,7 +60,7 @@ function DayStep({ dayType, nextPath }: { dayType: DayType; nextPath: string }) 
   );
   return (
     <Screen hasOwnScroll header={<StepHeader step={dayType} />} footer={footer}>
-      <BlockList day={day} header={header} />
+      <BlockList day={day} header={header} footer={<Suggestions day={day} />} />
     </Screen>
   );
 }

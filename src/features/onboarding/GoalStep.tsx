@@ -1,17 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
+import { getPlan, getWeeklyFreeMinutes, isPlanEmpty } from '@/domain/plan';
+
 import { GoalField, useSuggestedGoalHours } from '@/features/shared/GoalField';
+import { useData } from '@/features/shared/services';
+import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
+import { Card, HeroCard } from '@/ui/Card';
+import { Figure } from '@/ui/Figure';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 
 import { useOnboardingDraft } from './draft';
 import { StepHeader, StepTitle } from './StepHeader';
 
 export function GoalStep() {
   const { t } = useTranslation();
+  const { formatWeeklyFree } = useFormatters();
+  const plan = getPlan(useData());
   const suggestedHours = useSuggestedGoalHours();
   const [draft, updateDraft] = useOnboardingDraft();
   const runAction = useRunExclusiveAction();
@@ -39,6 +47,14 @@ export function GoalStep() {
   return (
     <Screen header={<StepHeader step="goal" />} footer={footer}>
       <StepTitle title={t('onboarding.goalTitle')} subtitle={t('onboarding.goalMessage')} />
+      {!isPlanEmpty(plan) && (
+        <HeroCard accessible style={{ gap: 0 }}>
+          <Text variant="bodyStrong" color="onHeroMuted">
+            {t('overview.freePerWeek')}
+          </Text>
+          <Figure text={formatWeeklyFree(getWeeklyFreeMinutes(plan))} color="onHero" />
+        </HeroCard>
+      )}
       <Card>
         <GoalField hours={goalHours} onChange={(hours) => updateDraft({ goalHours: hours })} />
       </Card>

@@ -16,7 +16,6 @@ import { Chip, ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
-import { SPACING } from '@/ui/theme';
 import { useIsCompact } from '@/ui/useIsCompact';
 
 import { StepTitle } from './StepHeader';
@@ -68,4 +67,4 @@ export function LanguageStep() {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { flexGrow: 1, paddingTop: SPACING.lg } });
+const styles = StyleSheet.create({ introduction: { flexGrow: 1 } });

@@ -39,7 +39,7 @@ export function StepHeader({ step }: { step: (typeof STEPS)[number] }) {
 export function StepTitle({ title, subtitle }: { title: string; subtitle: string }) {
   const isCompact = useIsCompact();
   return (
-    <Column gap="xs" style={styles.title}>
+    <Column style={styles.title}>
       <Text variant={isCompact ? 'figure' : 'title'} role="heading">
         {title}
       </Text>
@@ -51,5 +51,5 @@ export function StepTitle({ title, subtitle }: { title: string; subtitle: string
 const styles = StyleSheet.create({
   steps: { gap: 6 },
   step: { flex: 1, height: 6, borderRadius: RADII.full },
-  title: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  title: { gap: 6, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
 });

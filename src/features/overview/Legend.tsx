@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MINUTES_PER_WEEK } from '@/domain/dates';
 import {
@@ -14,8 +15,53 @@ import { useDayMinutesText } from '@/features/shared/useDayMinutesText';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { SectionHeader } from '@/ui/Card';
 import { Dot } from '@/ui/Icon';
-import { ListCard, ListRow } from '@/ui/List';
-import { useColors } from '@/ui/theme';
+import { ListCard } from '@/ui/List';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { SPACING, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface LegendRowProps {
+  /** `null` for the free time. */
+  activityId: string | null;
+  name: string;
+  color: string;
+  weekText: string;
+  daysText: string;
+}
+
+function LegendRow({ activityId, name, color, weekText, daysText }: LegendRowProps) {
+  const textColor = activityId === null ? 'accent' : 'text';
+  const content = (
+    <>
+      <Dot color={color} />
+      <Column fill>
+        <Row justify="space-between" align="flex-start" gap="md">
+          <Text variant="bodyStrong" color={textColor}>
+            {name}
+          </Text>
+          <Text variant="bodyStrong" color={textColor} style={styles.value}>
+            {weekText}
+          </Text>
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {daysText}
+        </Text>
+      </Column>
+    </>
+  );
+  if (activityId === null)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable style={styles.row} onPress={() => openActivity(activityId)}>
+      {content}
+    </Touchable>
+  );
+}
 
 export function Legend({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
@@ -30,26 +76,34 @@ export function Legend({ plan }: { plan: Plan }) {
         detail={t('common.ofDuration', { duration: formatDuration(MINUTES_PER_WEEK) })}
       />
       <ListCard>
-        {listWeeklyActivityMinutes(plan).map(({ activityId, minutes }) => (
-          <ListRow
-            key={activityId}
-            isValueStrong
-            leading={<Dot color={getAppearance(activityId).color} />}
-            title={getAppearance(activityId).name}
-            subtitle={getDayMinutesText((dayType) => getActivityMinutes(plan[dayType], activityId))}
-            value={formatDuration(minutes)}
-            onPress={() => openActivity(activityId)}
-          />
-        ))}
-        <ListRow
-          isValueStrong
-          leading={<Dot color={colors.freeTime} />}
-          title={t('common.freeTime')}
-          titleColor="accent"
-          subtitle={getDayMinutesText((dayType) => getFreeMinutes(plan[dayType]))}
-          value={formatWeeklyFree(getWeeklyFreeMinutes(plan))}
+        {listWeeklyActivityMinutes(plan).map(({ activityId, minutes }) => {
+          const { name, color } = getAppearance(activityId);
+          return (
+            <LegendRow
+              key={activityId}
+              activityId={activityId}
+              name={name}
+              color={color}
+              weekText={formatDuration(minutes)}
+              daysText={getDayMinutesText((dayType) =>
+                getActivityMinutes(plan[dayType], activityId),
+              )}
+            />
+          );
+        })}
+        <LegendRow
+          activityId={null}
+          name={t('common.freeTime')}
+          color={colors.freeTime}
+          weekText={formatWeeklyFree(getWeeklyFreeMinutes(plan))}
+          daysText={getDayMinutesText((dayType) => getFreeMinutes(plan[dayType]))}
         />
       </ListCard>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 11 },
+  value: { flexShrink: 0 },
+});

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -16,14 +16,16 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={styles.content}
     >
-      <EmptyState
-        isError
-        icon={TriangleAlert}
-        title={t('recovery.crashTitle')}
-        message={t('recovery.crashMessage')}
-      >
-        <Button label={t('common.retry')} onPress={retry} />
-      </EmptyState>
+      <View>
+        <EmptyState
+          isError
+          icon={TriangleAlert}
+          title={t('recovery.crashTitle')}
+          message={t('recovery.crashMessage')}
+        >
+          <Button label={t('common.retry')} onPress={retry} />
+        </EmptyState>
+      </View>
     </ScrollView>
   );
 }

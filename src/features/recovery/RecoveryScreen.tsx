@@ -45,14 +45,12 @@ export function RecoveryScreen() {
         </Column>
       }
     >
-      <Column justify="center" style={{ flexGrow: 1 }}>
-        <EmptyState
-          isError
-          icon={DatabaseBackup}
-          title={t('recovery.title')}
-          message={t(isNewerVersion ? 'recovery.newerMessage' : 'recovery.message')}
-        />
-      </Column>
+      <EmptyState
+        isError
+        icon={DatabaseBackup}
+        title={t('recovery.title')}
+        message={t(isNewerVersion ? 'recovery.newerMessage' : 'recovery.message')}
+      />
       <ProgressOverlay progress={progress} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportSource } from '@/domain/dayReport';
+import { isPlanEmpty } from '@/domain/plan';
 import { buildReview, getReviewRange, listActivityTotals, type WeekReport } from '@/domain/review';
 import { openLog } from '@/features/shared/navigation';
 import { PlanActualBars } from '@/features/shared/PlanActualBars';
@@ -57,7 +58,9 @@ function Review({ source, weeks }: { source: ReportSource; weeks: readonly WeekR
   const indexes = weeks.flatMap((week, index) => (week.hasData ? [index] : []));
   const selectedIndex = indexes.includes(chosenIndex) ? chosenIndex : (indexes.at(-1) ?? -1);
   const week = weeks[selectedIndex];
-  if (!week) return <PlanEmptyState icon={ChartColumn} message={t('planEmpty.review')} />;
+  const hasConfirmedDay = weeks.some(({ confirmedDayCount }) => confirmedDayCount > 0);
+  if (!week || (isPlanEmpty(source.currentPlan) && !hasConfirmedDay))
+    return <PlanEmptyState icon={ChartColumn} message={t('planEmpty.review')} />;
 
   const isCurrentWeek = selectedIndex === weeks.length - 1;
   function getNeighborSelector(direction: -1 | 1) {
@@ -73,7 +76,9 @@ function Review({ source, weeks }: { source: ReportSource; weeks: readonly WeekR
         onPrevious={getNeighborSelector(-1)}
         onNext={getNeighborSelector(1)}
       />
-      <WeekChart weeks={weeks} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
+      {(hasConfirmedDay || indexes.length > 1) && (
+        <WeekChart weeks={weeks} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
+      )}
       <WeekActivities week={week} isCurrentWeek={isCurrentWeek} />
       <Corrections source={source} />
     </>

@@ -75,11 +75,16 @@ function WeekColumn({ week, scaleMinutes, isSelected, onSelect }: WeekColumnProp
             />
           </>
         ) : (
-          <VerticalBar fraction={1} width={barWidth} color={colors.background} />
+          <View
+            style={[
+              styles.placeholder,
+              { width: barWidth, height: barWidth, backgroundColor: colors.surfaceMuted },
+            ]}
+          />
         )}
       </View>
       <Text variant="label" color={isSelected ? 'accent' : 'textMuted'} maxFontSizeMultiplier={1.1}>
-        {hasData ? formatNumber(confirmedDayCount) : '·'}
+        {hasData ? formatNumber(confirmedDayCount) : '–'}
       </Text>
     </Touchable>
   );
@@ -125,6 +130,7 @@ interface WeekChartProps {
 
 export function WeekChart({ weeks, selectedIndex, onSelect }: WeekChartProps) {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const weeksWithData = weeks.filter((week) => week.hasData);
   const values = weeksWithData.flatMap((week) => [
     week.plannedFreeMinutes,
@@ -151,6 +157,14 @@ export function WeekChart({ weeks, selectedIndex, onSelect }: WeekChartProps) {
           />
         ))}
       </Row>
+      <Row aria-hidden justify="space-between" style={styles.axis}>
+        <Text variant="label" color="textMuted">
+          {weeks[0] && formatDate(weeks[0].range.from, 'dayMonth')}
+        </Text>
+        <Text variant="label" color="textMuted">
+          {t('review.thisWeek')}
+        </Text>
+      </Row>
       <Text variant="caption" color="textMuted">
         {t(weeksWithData.length > 1 ? 'review.chartHint' : 'review.firstWeekHint')}
       </Text>
@@ -162,8 +176,10 @@ const styles = StyleSheet.create({
   columns: { marginHorizontal: -SPACING.xs },
   column: { flex: 1, alignItems: 'center', gap: 6, paddingVertical: 6, borderRadius: RADII.tile },
   plot: { alignSelf: 'stretch', alignItems: 'center', height: PLOT_HEIGHT },
+  placeholder: { marginTop: 'auto', borderRadius: RADII.full },
   goalLine: { position: 'absolute', left: 0, right: 0, height: 1.5 },
   planTick: { position: 'absolute', height: 3, marginBottom: -1.5, borderRadius: 2 },
+  axis: { marginTop: -SPACING.sm },
   legendItem: { gap: 6 },
   planSymbol: { width: 12, height: 3, borderRadius: 2 },
   goalSymbol: { width: 16, height: 1.5 },

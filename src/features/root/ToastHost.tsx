@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAppState, useLockState, useServices } from '@/features/shared/services';
@@ -49,12 +50,13 @@ function TimedToast({ toast }: { toast: ToastItem }) {
 export function ToastHost() {
   const { toasts, footerTop } = useStore(useServices().toastStore);
   const isLocked = useLockState((state) => state.isLocked);
+  const insets = useSafeAreaInsets();
   const latestToast = toasts.at(-1);
   if (!latestToast || isLocked) return null;
   // A new key attaches the iOS overlay again, above any sheet that has opened since.
   return (
     <Overlay key={latestToast.id}>
-      <View style={[styles.stack, { height: footerTop ?? '85%' }]}>
+      <View style={[styles.stack, { minHeight: footerTop ?? '85%', paddingTop: insets.top }]}>
         {toasts.map((toast) => (
           <TimedToast key={toast.id} toast={toast} />
         ))}

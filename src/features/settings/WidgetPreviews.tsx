@@ -1,3 +1,4 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +9,8 @@ import { useFormatters } from '@/features/shared/useFormatters';
 import { ProgressBar } from '@/ui/Bars';
 import { HeroCard } from '@/ui/Card';
 import { Field } from '@/ui/Field';
+import { Figure } from '@/ui/Figure';
+import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { RADII, SPACING, useColors } from '@/ui/theme';
@@ -33,9 +36,7 @@ function SmallContent({ content }: { content: WidgetContent }) {
       <Text variant="captionStrong" color="onHeroMuted">
         {content.text.title}
       </Text>
-      <Text variant="title" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
-        {content.text.weekValue}
-      </Text>
+      <Figure text={content.text.weekValue} color="onHero" scale={0.75} />
       <GoalBar content={content} />
     </>
   );
@@ -82,9 +83,12 @@ export function WidgetPreviews() {
   const { t } = useTranslation();
   const content = buildWidgetContent(getPlan(useData()), t, useFormatters());
   const emptyText = (
-    <Text variant="bodyStrong" color="onHero">
-      {content.text.emptyMessage}
-    </Text>
+    <>
+      <Icon icon={ChartPie} color="freeTime" size={28} />
+      <Text variant="captionStrong" color="onHero">
+        {content.text.emptyMessage}
+      </Text>
+    </>
   );
   return (
     <>

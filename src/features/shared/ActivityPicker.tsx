@@ -20,7 +20,7 @@ type NewChoice = Extract<ActivityChoice, { kind: 'new' }>;
 interface ActivityPickerProps {
   /** The most likely first. */
   options: readonly ActivityChoice[];
-  /** The number of options that show before "More". */
+  /** The number of options that show before "More". With 1, "More" also hides "New activity". */
   collapsedCount?: number;
   value: ActivityChoice | null;
   onChange: (choice: ActivityChoice | null) => void;
@@ -76,6 +76,7 @@ export function ActivityPicker({
             role="radio"
             label={name}
             dotColor={color}
+            isDotHollow={option.kind !== 'existing'}
             isSelected={key === selectedKey}
             onPress={() => onChange(option)}
           />
@@ -84,11 +85,13 @@ export function ActivityPicker({
       {isCollapsed && (
         <Chip label={t('common.more')} icon={ChevronDown} onPress={() => setIsExpanded(true)} />
       )}
-      <Chip
-        label={t('activity.new')}
-        icon={Plus}
-        onPress={() => onChange({ kind: 'new', name: '', category: 'other' })}
-      />
+      {!(isCollapsed && collapsedCount === 1) && (
+        <Chip
+          label={t('activity.new')}
+          icon={Plus}
+          onPress={() => onChange({ kind: 'new', name: '', category: 'other' })}
+        />
+      )}
     </ChipGroup>
   );
 }

@@ -62,6 +62,8 @@ export function BlockRow({ block, isFirst, isLast, onMove }: BlockRowProps) {
         <ActivityRow
           activityId={block.activityId}
           value={formatDuration(block.minutes)}
+          isValueStrong
+          valueColor="textMuted"
           style={styles.row}
           accessibilityActions={moveActions}
           onAccessibilityAction={({ nativeEvent }) =>

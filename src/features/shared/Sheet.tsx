@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/Stack';
@@ -11,6 +13,8 @@ import { OnSurfaceContext, SPACING, useColors } from '@/ui/theme';
 import { LockableView } from './LockableView';
 import { useCloseRoute } from './navigation';
 import { useServices } from './services';
+
+const TOAST_AREA_HEIGHT = 80;
 
 interface SheetProps {
   title: string;
@@ -23,7 +27,14 @@ interface SheetProps {
 export function Sheet({ title, subtitle, leading, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { sheets } = useServices().device;
+  const { device, toastStore } = useServices();
+  const { sheets } = device;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // Toasts move to the top of the window, where they cover none of the sheet's controls.
+  useEffect(() => {
+    if (isFocused) toastStore.setFooterTop(insets.top + TOAST_AREA_HEIGHT);
+  }, [toastStore, insets.top, isFocused]);
   const closeRoute = useCloseRoute();
   return (
     <sheets.Container backgroundColor={colors.surface}>

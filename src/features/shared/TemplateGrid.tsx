@@ -18,10 +18,10 @@ import { DonutCaption } from './DonutCaption';
 import { useData } from './services';
 import { useFormatters } from './useFormatters';
 
-const DONUT_SIZE = 104;
+const DONUT_SIZE = 106;
 
 /** Returns the data that applying a template to a blank plan gives, with temporary IDs. */
-export function useTemplatePreview(templateId: TemplateId | null) {
+function useTemplatePreview(templateId: TemplateId) {
   const { t } = useTranslation();
   const idCounter = { count: 0 };
   const context = {
@@ -53,6 +53,7 @@ function TemplateCard({ templateId, isSelected, onPress }: TemplateCardProps) {
       aria-label={`${name}, ${t('common.freePerWeek', { hours })}`}
       style={[
         styles.card,
+        templateId === TEMPLATE_IDS.at(-1) && styles.wideCard,
         {
           backgroundColor: colors.surface,
           borderColor: isSelected ? colors.accent : colors.surface,
@@ -61,7 +62,7 @@ function TemplateCard({ templateId, isSelected, onPress }: TemplateCardProps) {
       onPress={onPress}
     >
       <Donut segments={getDaySegments(plan.weekday, preview.activities)} size={DONUT_SIZE}>
-        <DonutCaption value={hours} caption={t('common.free')} />
+        <DonutCaption isSmall value={hours} caption={t('templates.freePerWeek')} />
       </Donut>
       <Text variant="bodyStrong" align="center">
         {name}
@@ -105,9 +106,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    padding: SPACING.md,
+    padding: 10,
     borderWidth: 2,
     borderRadius: RADII.card,
   },
+  wideCard: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl, paddingVertical: 6 },
   check: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

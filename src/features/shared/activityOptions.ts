@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { type ActivityChoice, getNextColor, listSuggestedKeys } from '@/domain/activities';
+import { type ActivityChoice, listSuggestedKeys } from '@/domain/activities';
 import { BUILT_IN_CATEGORIES } from '@/domain/builtInActivities';
+import { CATEGORY_COLORS } from '@/domain/categories';
 import { createBuiltInNameGetter } from '@/i18n/activityName';
 
 import { useGetAppearance } from './activityAppearance';
@@ -31,10 +32,9 @@ export function useSuggestedChoices(): ActivityChoice[] {
   );
 }
 
-/** Returns the function that gives the name and colour that a choice has, or will have once saved. */
+/** Returns the function that gives the name and colour of a choice. An unsaved one has its category's colour. */
 export function useDescribeChoice(): (choice: ActivityChoice) => { name: string; color: string } {
   const { t } = useTranslation();
-  const activities = useCollection('activities');
   const getAppearance = useGetAppearance();
   return (choice) => {
     switch (choice.kind) {
@@ -43,10 +43,10 @@ export function useDescribeChoice(): (choice: ActivityChoice) => { name: string;
       case 'builtIn':
         return {
           name: t(`builtIn.${choice.builtInKey}`),
-          color: getNextColor(activities, BUILT_IN_CATEGORIES[choice.builtInKey]),
+          color: CATEGORY_COLORS[BUILT_IN_CATEGORIES[choice.builtInKey]],
         };
       case 'new':
-        return { name: choice.name.trim(), color: getNextColor(activities, choice.category) };
+        return { name: choice.name.trim(), color: CATEGORY_COLORS[choice.category] };
     }
   };
 }

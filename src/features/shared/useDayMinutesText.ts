@@ -8,5 +8,7 @@ export function useDayMinutesText(formatValue: (minutes: number) => string) {
   return (getMinutes: (dayType: DayType) => number): string =>
     DAY_TYPES.filter((dayType) => getMinutes(dayType) !== 0)
       .map((dayType) => t(`durationOn.${dayType}`, { duration: formatValue(getMinutes(dayType)) }))
+      // A line may break between the two parts only.
+      .map((text) => text.replaceAll(' ', '\u00A0'))
       .join(' · ');
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { WEEKS_PER_YEAR } from '@/domain/dates';
 import { HeroCard } from '@/ui/Card';
@@ -7,6 +8,8 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { useFormatters } from '@/features/shared/useFormatters';
+import { SPACING } from '@/ui/theme';
+import { useIsCompact } from '@/ui/useIsCompact';
 
 interface ChangeHeroProps {
   weeklyFreeMinutesBefore: number;
@@ -16,32 +19,38 @@ interface ChangeHeroProps {
 /** The effect of a change on the free time of a week and of a year. */
 export function ChangeHero({ weeklyFreeMinutesBefore, weeklyFreeMinutesAfter }: ChangeHeroProps) {
   const { t } = useTranslation();
-  const { formatDuration, formatWeeklyDelta, formatWeeklyFree } = useFormatters();
+  const isCompact = useIsCompact();
+  const { formatWeeklyAmount, formatWeeklyDelta, formatWeeklyFree } = useFormatters();
   const freedMinutes = weeklyFreeMinutesAfter - weeklyFreeMinutesBefore;
   return (
-    <HeroCard accessible style={{ gap: 0 }}>
+    <HeroCard accessible style={styles.card}>
       <Text variant="bodyStrong" color="onHeroMuted">
         {t(freedMinutes < 0 ? 'whatIf.wouldCost' : 'whatIf.wouldGain')}
       </Text>
-      <Figure
-        text={formatWeeklyDelta(freedMinutes)}
-        color={freedMinutes > 0 ? 'freeTime' : 'onHero'}
-      />
-      <Row justify="space-between" align="flex-end" gap="md">
-        <Text color="onHeroMuted">
-          {t('whatIf.perYear', {
-            duration: formatDuration(Math.abs(freedMinutes) * WEEKS_PER_YEAR),
-          })}
-        </Text>
-        <Column align="flex-end">
-          <Text variant="caption" color="onHeroMuted">
+      <Row justify="space-between" gap="sm">
+        <Figure
+          text={formatWeeklyDelta(freedMinutes)}
+          color={freedMinutes > 0 ? 'freeTime' : 'onHero'}
+        />
+        <Column align="flex-end" style={styles.totals}>
+          <Text variant="caption" color="onHeroMuted" align="right">
             {t('whatIf.now', { hours: formatWeeklyFree(weeklyFreeMinutesBefore) })}
           </Text>
-          <Text variant="figure" color="onHero">
+          <Text variant={isCompact ? 'bodyStrong' : 'figure'} color="onHero" align="right">
             {t('common.freeDuration', { duration: formatWeeklyFree(weeklyFreeMinutesAfter) })}
           </Text>
         </Column>
       </Row>
+      <Text variant={isCompact ? 'caption' : 'body'} color="onHeroMuted">
+        {t('whatIf.perYear', {
+          duration: formatWeeklyAmount(Math.abs(freedMinutes) * WEEKS_PER_YEAR),
+        })}
+      </Text>
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.lg },
+  totals: { maxWidth: '48%' },
+});
