@@ -1,5 +1,17 @@
+const { transform: presetTransform } = require('jest-expo/jest-preset');
+
 const MAIN_TIME_ZONE = 'Europe/Berlin';
 const OTHER_TIME_ZONES = ['Europe/London', 'America/Los_Angeles', 'Asia/Kolkata'];
+
+const [babelTransformer, babelOptions] = presetTransform['\\.[jt]sx?$'];
+
+/** Like Metro, runs the React Compiler on the project's own files. Render counts depend on it. */
+const COMPILER_TRANSFORM = {
+  '^(?!.*node_modules).*\\.tsx?$': [
+    babelTransformer,
+    { ...babelOptions, caller: { ...babelOptions.caller, supportsReactCompiler: true } },
+  ],
+};
 
 /** A test file that names a city, such as `localTime.London.test.ts`, runs only in that time zone. */
 function listIgnorePatterns(timeZone) {
@@ -18,6 +30,7 @@ function createProject(timeZone, testPattern) {
     testEnvironmentOptions: { timeZone },
     testMatch: [`<rootDir>/${testPattern}`],
     testPathIgnorePatterns: ['/node_modules/', ...listIgnorePatterns(timeZone)],
+    transform: COMPILER_TRANSFORM,
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
