@@ -17,6 +17,8 @@ export const HOUR = 60 * MINUTE;
 /** Covers the chain of zero-delay timers with which an import or export yields to the UI. */
 const FLUSH_DURATION_MS = 50;
 
+const MAX_MESSAGE_LENGTH = 1000;
+
 /** The device of the running test. Its clock starts at noon on Wednesday, 6 January 2027. */
 export let device: FakeDevice;
 
@@ -27,7 +29,7 @@ beforeEach(() => {
   consoleMessages = [];
   for (const level of ['error', 'warn'] as const) {
     jest.spyOn(console, level).mockImplementation((...args) => {
-      consoleMessages.push(format(...args));
+      consoleMessages.push(format(...args).slice(0, MAX_MESSAGE_LENGTH));
     });
   }
 });
@@ -50,8 +52,10 @@ export async function runEvent(event: () => unknown): Promise<void> {
 
 /** Writes `content` to the storage of the device, as an earlier run of the app would have. */
 export async function storeContent(content: DataAndHistory | Promise<DataAndHistory>) {
-  const { storage } = (await launchAppWith(await content)).device;
+  const { storage, createId } = (await launchAppWith(await content)).device;
   device.storage.values = storage.values;
+  // Storage keys contain IDs, so the sequence must continue.
+  device.createId = createId;
 }
 
 /** Returns what a launch would read, and leaves the storage of the device untouched. */

@@ -45,3 +45,8 @@ export async function loadSamplePlan(
     history: { ...history, logEntries: [], ...historyOverrides },
   };
 }
+
+export async function loadSamplePlanWithoutIdeal(): Promise<DataAndHistory> {
+  const { planBlocks } = (await loadSample()).data;
+  return loadSamplePlan({ planBlocks: planBlocks.filter((block) => block.schedule === 'current') });
+}

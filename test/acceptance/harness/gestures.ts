@@ -73,3 +73,16 @@ export async function addBlock(activityName: string, hours: number, minutes = 0)
   await fillNewBlock(activityName, hours, minutes);
   await pressButton('Save');
 }
+
+/** Confirms the deletion of the activity called `name`, starting from the Overview's legend. */
+export async function deleteActivity(name: string): Promise<void> {
+  await pressButton(name);
+  await pressButton('Delete activity');
+  await answerDialog('Delete');
+}
+
+/** Imports a backup file with `content`, starting from Settings. */
+export async function importBackup(content: string): Promise<void> {
+  await pickFile('Import backup', content);
+  await answerDialog('Import');
+}
