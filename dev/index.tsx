@@ -1,3 +1,5 @@
+import './fixtures/urlParams';
+
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 

@@ -23,20 +23,20 @@ export const NATIVE_STRINGS = {
   sk: {
     calendarPermission:
       'Z kalendára sa importuje obsadený čas. Udalosti sa nikdy nemenia a zostávajú v tomto zariadení.',
-    faceIdPermission: 'Face ID odomyká aplikáciu a chráni súkromie vášho týždňa.',
+    faceIdPermission: 'Face ID odomyká aplikáciu a chráni súkromie tvojho týždňa.',
     smallWidgetName: 'Voľný čas',
-    smallWidgetDescription: 'Vaše voľné hodiny za týždeň na prvý pohľad.',
+    smallWidgetDescription: 'Tvoje voľné hodiny za týždeň na prvý pohľad.',
     mediumWidgetName: 'Voľný čas podľa dní',
-    mediumWidgetDescription: 'Voľný čas v pracovné dni a cez víkend spolu s vaším cieľom.',
+    mediumWidgetDescription: 'Voľný čas v pracovné dni a cez víkend spolu s tvojím cieľom.',
   },
   cs: {
     calendarPermission:
       'Z kalendáře se importuje obsazený čas. Události se nikdy nemění a zůstávají v tomto zařízení.',
-    faceIdPermission: 'Face ID odemyká aplikaci a chrání soukromí vašeho týdne.',
+    faceIdPermission: 'Face ID odemyká aplikaci a chrání soukromí tvého týdne.',
     smallWidgetName: 'Volný čas',
-    smallWidgetDescription: 'Vaše volné hodiny za týden na první pohled.',
+    smallWidgetDescription: 'Tvé volné hodiny za týden na první pohled.',
     mediumWidgetName: 'Volný čas podle dnů',
-    mediumWidgetDescription: 'Volný čas ve všední dny a o víkendu spolu s vaším cílem.',
+    mediumWidgetDescription: 'Volný čas ve všední dny a o víkendu spolu s tvým cílem.',
   },
   de: {
     calendarPermission:

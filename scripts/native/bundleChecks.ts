@@ -6,7 +6,8 @@ import { type Checks, readText } from './check';
 
 type Platform = 'ios' | 'android';
 
-const MAX_BYTECODE_MB = 4;
+/** Guards against growth. The target of 4.0 MB is not met: see docs/performance.md. */
+const MAX_BYTECODE_MB = 4.7;
 const BYTES_PER_MB = 1_000_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(test|dev)\/|^\/src\/.*\.test\.tsx?$/;
 

@@ -1,7 +1,7 @@
 import { buildSession } from '@test/factories/records';
 import { getSampleActivityId } from '@test/factories/sample';
 
-import { device, getHeading, launchWith, loadSamplePlan, screen } from './harness';
+import { device, getHeading, getRadio, launchWith, loadSamplePlan, screen } from './harness';
 
 describe('a link that launches the app', () => {
   test.each([
@@ -31,6 +31,12 @@ describe('a link that launches the app', () => {
     await launchWith(loadSamplePlan({ focusSession }), '/focus-setup');
 
     expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
+  test('selects its activity in What-if', async () => {
+    await launchWith(loadSamplePlan(), `/what-if?activityId=${getSampleActivityId('Commute')}`);
+
+    expect(getRadio('Commute')).toBeChecked();
   });
 });
 
