@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { useEasedValue } from './motion';
+import { useTransitionStyle } from './motion';
 import { RADII, useColors } from './theme';
 
 interface BarProps {
@@ -30,8 +30,7 @@ export function ProgressBar({
   markerFraction,
 }: ProgressBarProps) {
   const colors = useColors();
-  const percent = useEasedValue(toPercent(fraction), { initialValue: 0 });
-  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
+  const transitionStyle = useTransitionStyle('width');
   const accessibilityProps = label
     ? ({
         accessible: true,
@@ -47,7 +46,13 @@ export function ProgressBar({
       {...accessibilityProps}
       style={[styles.track, { backgroundColor: trackColor ?? colors.surfaceMuted }]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]} />
+      <Animated.View
+        style={[
+          styles.fill,
+          { backgroundColor: color, width: `${toPercent(fraction)}%` },
+          transitionStyle,
+        ]}
+      />
       {markerFraction !== undefined && (
         <View
           style={[
@@ -62,15 +67,18 @@ export function ProgressBar({
 
 /** A decorative bar that grows from the bottom of its parent and is never shorter than it is wide. */
 export function VerticalBar({ fraction, color, trackColor, width }: BarProps & { width: number }) {
-  const percent = useEasedValue(toPercent(fraction), { initialValue: 0 });
-  const fillStyle = useAnimatedStyle(() => ({ height: `${percent.get()}%` }));
+  const transitionStyle = useTransitionStyle('height');
   return (
     <View style={[styles.verticalTrack, { width, backgroundColor: trackColor }]}>
       <Animated.View
         style={[
           styles.verticalFill,
-          { backgroundColor: color, minHeight: fraction > 0 ? width : 0 },
-          fillStyle,
+          {
+            backgroundColor: color,
+            height: `${toPercent(fraction)}%`,
+            minHeight: fraction > 0 ? width : 0,
+          },
+          transitionStyle,
         ]}
       />
     </View>
@@ -83,12 +91,6 @@ export interface ChartSegment {
   color: string;
 }
 
-function StackedSegment({ value, color }: Omit<ChartSegment, 'key'>) {
-  const weight = useEasedValue(value);
-  const style = useAnimatedStyle(() => ({ flexGrow: weight.get() }));
-  return <Animated.View style={[{ backgroundColor: color }, style]} />;
-}
-
 export function StackedBar({
   segments,
   label,
@@ -96,10 +98,14 @@ export function StackedBar({
   segments: readonly ChartSegment[];
   label: string;
 }) {
+  const transitionStyle = useTransitionStyle('flexGrow');
   return (
     <View accessible role="img" aria-label={label} style={styles.stack}>
       {segments.map(({ key, value, color }) => (
-        <StackedSegment key={key} value={value} color={color} />
+        <Animated.View
+          key={key}
+          style={[{ backgroundColor: color, flexGrow: value }, transitionStyle]}
+        />
       ))}
     </View>
   );

@@ -3,6 +3,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
+import { useDeferredItems } from './deferredRendering';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -16,9 +17,10 @@ export function Divider() {
 
 /** Separates its children with dividers. */
 export function List({ children }: { children: ReactNode }) {
+  const rows = useDeferredItems(Children.toArray(children));
   return (
     <View>
-      {Children.toArray(children).map((child, index) => (
+      {rows.map((child, index) => (
         <View key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider />}
           {child}

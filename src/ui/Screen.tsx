@@ -3,6 +3,8 @@ import { createContext, type ReactNode, use, useEffect, useEffectEvent, useRef }
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasPainted } from './deferredRendering';
+
 import { SPACING, useColors } from './theme';
 
 /** Receives the window coordinate below which the focused screen has its controls. */
@@ -49,14 +51,28 @@ interface ScreenProps {
   hasOwnScroll?: boolean;
   /** A change scrolls the content to the top. */
   scrollResetKey?: string;
+  /** Renders the content together with the header, because the splash screen hides next. */
+  isLaunchScreen?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, hasOwnScroll, scrollResetKey, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  hasOwnScroll,
+  scrollResetKey,
+  isLaunchScreen,
+  children,
+}: ScreenProps) {
   const scrollViewRef = useRef<ScrollView>(null);
+  const previousResetKey = useRef(scrollResetKey);
   useEffect(() => {
+    if (previousResetKey.current === scrollResetKey) return;
+    previousResetKey.current = scrollResetKey;
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
+  // The header paints first, so that a tab switch or a transition starts without waiting.
+  const content = useHasPainted() || isLaunchScreen ? children : null;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = use(InTabContext) || footer ? 0 : insets.bottom;
@@ -65,7 +81,7 @@ export function Screen({ header, footer, hasOwnScroll, scrollResetKey, children 
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, screenStyle]}>
       {header ?? <View style={styles.headerSpacer} />}
       {hasOwnScroll ? (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>{content}</View>
       ) : (
         <ScrollView
           ref={scrollViewRef}
@@ -74,7 +90,7 @@ export function Screen({ header, footer, hasOwnScroll, scrollResetKey, children 
           style={styles.fill}
           contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}
         >
-          {children}
+          {content}
         </ScrollView>
       )}
       <Footer>{footer}</Footer>

@@ -1,19 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { usePlayHaptic } from './haptics';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './List';
-import { DURATIONS_MS, useEasedValue } from './motion';
+import { DURATIONS_MS, useTransitionStyle } from './motion';
 import { RADII, useColors } from './theme';
 
 const THUMB_TRAVEL = 20;
 
 function SwitchIndicator({ isOn, isDisabled }: { isOn: boolean; isDisabled: boolean }) {
   const colors = useColors();
-  const offset = useEasedValue(isOn ? THUMB_TRAVEL : 0, { durationMs: DURATIONS_MS.short });
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const transitionStyle = useTransitionStyle('transform', DURATIONS_MS.short);
+  const thumbStyle = { transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }] };
   const trackStyle = {
     backgroundColor: isOn ? colors.accent : colors.controlOff,
     opacity: isDisabled ? 0.4 : 1,
@@ -25,6 +25,7 @@ function SwitchIndicator({ isOn, isDisabled }: { isOn: boolean; isDisabled: bool
           styles.thumb,
           { backgroundColor: isOn ? colors.onAccent : colors.onActivity },
           thumbStyle,
+          transitionStyle,
         ]}
       />
     </View>

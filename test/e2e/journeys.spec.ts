@@ -113,7 +113,9 @@ test('a focus session survives a reload and ends in the Log', async ({ page }) =
   await expect(page.getByRole('timer')).toContainText('6:00');
   await app.pressButton('Stop');
 
-  await expect(page.getByRole('button', { name: /^Study 15:41 – 15:47 · Focus 6 min/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Study 15:41 – 15:47 · Focus 6 min/ }),
+  ).toBeVisible();
 });
 
 test('an exported file restores the data after everything is deleted', async ({ page }) => {

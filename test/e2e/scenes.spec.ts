@@ -8,7 +8,10 @@ const SETTLE_MS = 100;
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const [sceneName, scene] of Object.entries(SCENES)) {
-  test(`${sceneName} makes no request to another origin and logs no error`, async ({ page, baseURL }) => {
+  test(`${sceneName} makes no request to another origin and logs no error`, async ({
+    page,
+    baseURL,
+  }) => {
     const problems: string[] = [];
     page.on('request', (request) => {
       if (new URL(request.url()).origin !== baseURL) problems.push(`request to ${request.url()}`);

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getAchievementProgress } from '@/domain/achievements';
@@ -12,6 +11,7 @@ import { type Achievement, ACHIEVEMENT_KINDS } from '@/domain/schemas';
 import { useData, useToday } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { ProgressRing } from '@/ui/ProgressRing';
@@ -36,7 +36,7 @@ function Badge({
   badge: Achievement;
   progress: number;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const { icon, color } = APPEARANCES[kind];
   const name = t(`achievements.badge.${kind}`, { count: threshold });
@@ -84,7 +84,7 @@ function Badge({
 }
 
 export function AchievementsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const data = useData();
   const progress = getAchievementProgress(data, useToday());
   return (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
-import { useTranslation } from 'react-i18next';
 
 import { getPlan, getWeeklyActivityMinutes } from '@/domain/plan';
 import { ActivityRow } from '@/features/shared/ActivityRow';
@@ -9,13 +8,14 @@ import { openActivity } from '@/features/shared/navigation';
 import { useData } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListCard } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
 
 export function ActivitiesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const data = useData();
   const plan = getPlan(data);

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getNextColor } from '@/domain/activities';
 import { findById } from '@/domain/records';
@@ -12,6 +11,7 @@ import { SheetActions } from '@/features/shared/SheetActions';
 import { useActivityNameError } from '@/features/shared/useActivityNameError';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
 import { formatActivityName } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { IconTile } from '@/ui/Icon';
 import { TextField } from '@/ui/TextField';
@@ -19,7 +19,7 @@ import { TextField } from '@/ui/TextField';
 import { ColorSwatches } from './ColorSwatches';
 
 export function ActivityFormSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { activityId } = useLocalSearchParams<{ activityId?: string }>();
   const [activities] = useState(useCollection('activities'));
   const activity = findById(activities, activityId);

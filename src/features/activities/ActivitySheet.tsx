@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 
 import { MINUTES_PER_WEEK } from '@/domain/dates';
 import { getDayBlocks, getPlan, getWeeklyActivityMinutes } from '@/domain/plan';
@@ -17,6 +16,7 @@ import { useFormatters } from '@/features/shared/useFormatters';
 import { useOpenedRecord } from '@/features/shared/useOpenedRecord';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
 import { formatActivityName } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { ProgressBar } from '@/ui/Bars';
 import { Button, ButtonRow } from '@/ui/Button';
@@ -26,7 +26,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 function ActivityPlan({ activity }: { activity: Activity }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const data = useData();
   const weeklyMinutes = getWeeklyActivityMinutes(getPlan(data), activity.id);
@@ -57,7 +57,7 @@ function ActivityPlan({ activity }: { activity: Activity }) {
 }
 
 export function ActivitySheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const params = useLocalSearchParams<{ activityId?: string }>();
   const activity = useOpenedRecord(useCollection('activities'), params.activityId);
   const submitAction = useSubmitAction();

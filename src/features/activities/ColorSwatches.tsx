@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ACTIVITY_COLORS } from '@/domain/categories';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Field } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Stack';
@@ -18,7 +18,7 @@ export function ColorSwatches({
   value: string;
   onChange: (color: string) => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Field label={t('activity.color')}>
       <Row role="radiogroup" wrap>

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { canDeductFromWork, getAverageBusyMinutes } from '@/domain/calendarBlock';
 import type { BusyTime } from '@/domain/calendarImport';
 import { DAY_TYPES } from '@/domain/schemas';
@@ -7,13 +5,14 @@ import { useCollection, useData } from '@/features/shared/services';
 import { useDialogs } from '@/features/shared/useDialogs';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { ListCard, ListRow } from '@/ui/List';
 
 export function BlockPreview({ busyTime }: { busyTime: BusyTime }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { weekendDays } = useCollection('settings');
   return (
@@ -36,7 +35,7 @@ export function BlockPreview({ busyTime }: { busyTime: BusyTime }) {
 }
 
 export function BlockImportButton({ busyTime }: { busyTime: BusyTime | null }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const data = useData();
   const { showDialog } = useDialogs();
   const submitAction = useSubmitAction();

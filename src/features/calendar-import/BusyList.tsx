@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { BusyTime, CalendarChanges } from '@/domain/calendarImport';
 import { getEntryInterval } from '@/domain/entries';
 import { groupBy } from '@/domain/records';
 import type { DatePart } from '@/domain/zonedTime';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useIntervalText } from '@/features/shared/useIntervalText';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Field } from '@/ui/Field';
 import { ListCard, ListRow } from '@/ui/List';
 import { Pill } from '@/ui/Pill';
@@ -39,7 +38,7 @@ export function BusyList({
   busyTime: BusyTime;
   changes: CalendarChanges | null;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate, formatDuration } = useFormatters();
   const getIntervalText = useIntervalText();
   return [...groupBy(listRows(busyTime, changes), (row) => row.date)].map(([date, rows]) => (

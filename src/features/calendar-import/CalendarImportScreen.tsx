@@ -1,12 +1,12 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useTranslation } from 'react-i18next';
 
 import type { Calendar, CalendarSummary } from '@/device/calendar';
 import { useServices } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useDeviceQuery } from '@/features/shared/useDeviceQuery';
 import { useOpenSystemSettings } from '@/features/shared/useOpenSystemSettings';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
@@ -21,7 +21,7 @@ async function requestCalendars(calendar: Calendar): Promise<CalendarSummary[] |
 }
 
 export function CalendarImportScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { calendar } = useServices().device;
   const openSystemSettings = useOpenSystemSettings();
   const [result, retry] = useDeviceQuery(() => requestCalendars(calendar));

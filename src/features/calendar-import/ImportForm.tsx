@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { CalendarSummary } from '@/device/calendar';
 import {
@@ -22,6 +21,7 @@ import { useOnForeground } from '@/features/shared/useOnForeground';
 import { useReportSource } from '@/features/shared/useReportSource';
 import { useRunAction } from '@/features/shared/useRunAction';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { SectionHeader } from '@/ui/Card';
@@ -52,7 +52,7 @@ function CalendarSelection({
   calendars: readonly CalendarSummary[];
   selectedIds: string[];
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunAction();
   return (
     <Field isInset label={t('calendar.calendars')}>
@@ -76,7 +76,7 @@ function CalendarSelection({
 
 /** `changes` is `null` for the import as a planned block. */
 function Preview({ busyTime, changes }: { busyTime: BusyTime; changes: CalendarChanges | null }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { parts, skippedCount } = busyTime;
   const skippedNotice = skippedCount > 0 && (
     <Notice message={t('calendar.skipped', { count: skippedCount })} />
@@ -106,7 +106,7 @@ function Preview({ busyTime, changes }: { busyTime: BusyTime; changes: CalendarC
 }
 
 export function ImportForm({ calendars }: { calendars: readonly CalendarSummary[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateRange } = useFormatters();
   const { calendar } = useServices().device;
   const { calendarIds, weekStart } = useCollection('settings');

@@ -1,11 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 
 export function ReadFailure({ onRetry }: { onRetry: () => void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <EmptyState
       isError

@@ -3,7 +3,6 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { compareDay } from '@/domain/comparison';
 import { getDayBlocks, getPlan, getWeeklyFreeMinutes, hasSchedule, type Plan } from '@/domain/plan';
@@ -14,6 +13,7 @@ import { PlanEmptyState } from '@/features/shared/PlanEmptyState';
 import { useCollection, useData } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, IconButton } from '@/ui/Button';
 import { HeroCard } from '@/ui/Card';
@@ -30,7 +30,7 @@ import { SPACING } from '@/ui/theme';
 import { DifferenceList } from './DifferenceList';
 
 function CompareHero({ current, ideal }: { current: Plan; ideal: Plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeeklyDelta, formatWeeklyFree } = useFormatters();
   const currentMinutes = getWeeklyFreeMinutes(current);
   const idealMinutes = getWeeklyFreeMinutes(ideal);
@@ -63,7 +63,7 @@ function Comparison({
   dayType: DayType;
   onChangeDayType: (dayType: DayType) => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const data = useData();
   const plans = { current: getPlan(data, 'current'), ideal: getPlan(data, 'ideal') };
   const hasIdealDay = getDayBlocks(data.planBlocks, { schedule: 'ideal', dayType }).length > 0;
@@ -93,7 +93,7 @@ function Comparison({
 }
 
 function NoIdealPlan() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunExclusiveAction();
 
   async function startFromCurrent() {
@@ -114,7 +114,7 @@ function NoIdealPlan() {
 }
 
 export function CompareScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const planBlocks = useCollection('planBlocks');
   const [dayType, setDayType] = useState<DayType>('weekday');
   const hasCurrent = hasSchedule(planBlocks, 'current');

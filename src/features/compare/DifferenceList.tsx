@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ActivityDifference } from '@/domain/comparison';
 import { ActivityRow } from '@/features/shared/ActivityRow';
 import { openActivity } from '@/features/shared/navigation';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { ListCard } from '@/ui/List';
 import { Pill } from '@/ui/Pill';
 import { Column } from '@/ui/Stack';
@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 function DifferenceRow({ difference }: { difference: ActivityDifference }) {
   const { activityId, currentMinutes, idealMinutes, dailyDeltaMinutes, weeklyDeltaMinutes } =
     difference;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDailyDelta, formatDuration, formatWeeklyDelta } = useFormatters();
   const rowProps = { activityId, onPress: () => openActivity(activityId) };
   if (dailyDeltaMinutes === 0) {

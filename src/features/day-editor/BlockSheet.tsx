@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getFreeMinutesAfterSave } from '@/domain/blocks';
 import { getDayBlocks } from '@/domain/plan';
@@ -16,6 +15,7 @@ import { getTypedName, useValidChoice } from '@/features/shared/useActivityNameE
 import { useBlockOptions } from '@/features/shared/useBlockOptions';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Notice } from '@/ui/Notice';
 
@@ -44,7 +44,7 @@ function useOpeningOptions(
 }
 
 export function BlockSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const day = useDayParams();
   const { blockId, choiceKey } = useLocalSearchParams<{ blockId?: string; choiceKey?: string }>();

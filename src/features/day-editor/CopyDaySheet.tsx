@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { type DayKey, getDayBlocks, getFreeMinutes } from '@/domain/plan';
 import { DAY_TYPES, SCHEDULES } from '@/domain/schemas';
 import { getDaySegments } from '@/features/shared/daySegments';
@@ -7,6 +5,7 @@ import { useData } from '@/features/shared/services';
 import { Sheet } from '@/features/shared/Sheet';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Donut } from '@/ui/Donut';
 import { List, ListRow } from '@/ui/List';
@@ -20,7 +19,7 @@ const ALL_DAYS = SCHEDULES.flatMap((schedule) =>
 );
 
 export function CopyDaySheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { activities, planBlocks } = useData();
   const target = useDayParams();

@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type DayKey, getDayBlocks } from '@/domain/plan';
@@ -14,6 +13,7 @@ import { useCollection } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
 import { useWeekendDaysText } from '@/features/shared/WeekdayChips';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -25,7 +25,7 @@ import { Column, Row } from '@/ui/Stack';
 import { useDayParams } from './useDayParams';
 
 function EmptyDay({ day }: { day: DayKey }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunExclusiveAction();
   const source = { ...day, schedule: 'current' } as const;
   const canCopy = getDayBlocks(useCollection('planBlocks'), source).length > 0;
@@ -53,7 +53,7 @@ function EmptyDay({ day }: { day: DayKey }) {
 }
 
 function WeekendDaysCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ListCard>
       <ListRow
@@ -67,7 +67,7 @@ function WeekendDaysCard() {
 }
 
 export function DayEditorScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [day, setDay] = useState(useDayParams());
   const hasBlocks = getDayBlocks(useCollection('planBlocks'), day).length > 0;
 

@@ -4,16 +4,16 @@ import Copy from 'lucide-react-native/icons/copy';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sofa from 'lucide-react-native/icons/sofa';
-import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/features/shared/MenuRow';
 import { Sheet } from '@/features/shared/Sheet';
+import { useTranslate } from '@/i18n/useTranslate';
 import { List } from '@/ui/List';
 
 import { useDayParams } from './useDayParams';
 
 export function DayMenuSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const day = useDayParams();
   return (
     <Sheet title={t('dayEditor.title')}>

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isPaused } from '@/domain/focusTime';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { ActivityTile } from '@/features/shared/ActivityRow';
 import { useCollection } from '@/features/shared/services';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Icon } from '@/ui/Icon';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -17,7 +17,7 @@ import { CompactTimer } from './FocusTimer';
 
 /** Leads from every tab to the active session. */
 export function FocusBar() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const getAppearance = useGetAppearance();
   const session = useCollection('focusSession');

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getMinuteOfDay, MS_PER_MINUTE, shiftDate, toIsoDate, toLocalDate } from '@/domain/dates';
 import { getElapsedMs, getSessionParts, getTimeAtElapsed } from '@/domain/focusTime';
@@ -13,6 +12,7 @@ import { Sheet } from '@/features/shared/Sheet';
 import { TimeField } from '@/features/shared/TimeField';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Stack';
@@ -27,7 +27,7 @@ function getNextOccurrence(startTime: number, minuteOfDay: number): number {
 }
 
 function EndTimeForm({ session }: { session: FocusSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate, formatDuration, formatTime } = useFormatters();
   const { clock } = useServices().device;
   const submitAction = useSubmitAction();

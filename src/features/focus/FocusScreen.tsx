@@ -6,7 +6,6 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import Sun from 'lucide-react-native/icons/sun';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getSessionParts, isPaused, isProbablyForgotten } from '@/domain/focusTime';
@@ -19,6 +18,7 @@ import { StackHeader } from '@/features/shared/StackHeader';
 import { useDialogs } from '@/features/shared/useDialogs';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunAction, useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, ButtonRow, IconButton } from '@/ui/Button';
 import { Dot } from '@/ui/Icon';
@@ -31,7 +31,7 @@ import { FocusTimer } from './FocusTimer';
 import { useKeepAwake } from './useKeepAwake';
 
 function FocusControls({ session }: { session: FocusSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { clock } = useServices().device;
   const runAction = useRunExclusiveAction();
@@ -74,7 +74,7 @@ function FocusControls({ session }: { session: FocusSession }) {
 }
 
 function ActiveSession({ session }: { session: FocusSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatTime } = useFormatters();
   const { name, color } = useGetAppearance()(session.activityId);

@@ -1,7 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityChoice } from '@/domain/activities';
 import { ActivityPicker } from '@/features/shared/ActivityPicker';
@@ -11,6 +10,7 @@ import { Sheet } from '@/features/shared/Sheet';
 import { getTypedName, useValidChoice } from '@/features/shared/useActivityNameError';
 import { useRecentChoices } from '@/features/shared/useRecentChoices';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { SelectionRow } from '@/ui/SelectionRows';
@@ -19,7 +19,7 @@ const TARGET_PRESETS = [15, 25, 50, 90];
 const DEFAULT_TARGET_MINUTES = 25;
 
 export function FocusSetupSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { notifications } = useServices().device;
   const [wasActiveAtOpening] = useState(useCollection('focusSession') !== null);
   const options = useRecentChoices();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isPaused } from '@/domain/focusTime';
@@ -6,6 +5,7 @@ import type { FocusSession } from '@/domain/schemas';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { formatTimer } from '@/i18n/formatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
@@ -16,7 +16,7 @@ const MAX_RING_SIZE = 300;
 const SECONDS_PER_HOUR = 3600;
 
 export function FocusTimer({ session }: { session: FocusSession }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDuration } = useFormatters();
   const { width, height } = useWindowDimensions();

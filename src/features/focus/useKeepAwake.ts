@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/features/shared/services';
+import { useTranslate } from '@/i18n/useTranslate';
 
 /** Keeps the screen on while `isEnabled` and the calling component is mounted. */
 export function useKeepAwake(isEnabled: boolean): void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, toastStore } = useServices();
   const reportFailure = useEffectEvent(() =>
     toastStore.showToast({ kind: 'info', message: t('errors.keepAwake') }),

@@ -1,6 +1,5 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { Logo } from '@/features/shared/Logo';
 import { useLockState, useServices } from '@/features/shared/services';
 import { useAuthenticate } from '@/features/shared/useAuthenticate';
 import { useRunAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { SPACING, useColors } from '@/ui/theme';
 
 function LockPrompt() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { device, lockStore, toastStore } = useServices();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CheckInDraftItem } from '@/domain/checkIns';
@@ -7,6 +6,7 @@ import { DELTA_STEP_MINUTES } from '@/domain/delta';
 import { useDescribeChoice } from '@/features/shared/activityOptions';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useStepperLabels } from '@/features/shared/useStepperLabels';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Dot } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Stack';
 import { Stepper } from '@/ui/Stepper';
@@ -20,7 +20,7 @@ interface CheckInRowProps {
 
 export function CheckInRow({ item, onChange }: CheckInRowProps) {
   const { activity, minutes, plannedMinutes, loggedMinutes } = item;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { name, color } = useDescribeChoice()(activity);
   const stepperLabels = useStepperLabels(name);

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityChoice } from '@/domain/activities';
 import {
@@ -20,6 +19,7 @@ import { getTypedName, useValidChoice } from '@/features/shared/useActivityNameE
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRecentChoices } from '@/features/shared/useRecentChoices';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
@@ -37,7 +37,7 @@ interface UnplannedPickerProps {
 }
 
 function UnplannedPicker({ listedKeys, onAdd }: UnplannedPickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const options = useRecentChoices().filter((option) => !listedKeys.includes(getChoiceKey(option)));
   const [newChoice, setNewChoice] = useState<ActivityChoice | null>(null);
   const validChoice = useValidChoice(newChoice);
@@ -65,7 +65,7 @@ function UnplannedPicker({ listedKeys, onAdd }: UnplannedPickerProps) {
 
 function CheckInForm({ report }: { report: DayReport }) {
   const { date, dayLengthMinutes } = report;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate, formatDuration } = useFormatters();
   const isFuture = date > useToday();
   const [items, setItems] = useState(() => createCheckInDraft(report));

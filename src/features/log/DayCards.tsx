@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type DayReport, getUnloggedMinutes, isConfirmed } from '@/domain/dayReport';
 import { PlanActualBars } from '@/features/shared/PlanActualBars';
 import { useToday } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Card, HeroCard } from '@/ui/Card';
 import { Figure } from '@/ui/Figure';
@@ -28,7 +28,7 @@ export function ConfirmedDayCard({
   report: DayReport;
   freeMinutes: number;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   return (
     <Touchable accessibilityHint={t('checkIn.edit')} onPress={() => openCheckIn(report.date)}>
@@ -55,7 +55,7 @@ export function ConfirmedDayCard({
 }
 
 export function PlanActualCard({ report }: { report: DayReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const isFuture = report.date > useToday();
   const [isExpanded, setIsExpanded] = useState(false);

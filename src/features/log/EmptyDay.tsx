@@ -1,16 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useTranslation } from 'react-i18next';
 
 import type { DayReport } from '@/domain/dayReport';
 import { useToday } from '@/features/shared/services';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 
 import { openCheckIn, useConfirmAsPlanned } from './useCheckIn';
 
 export function EmptyDay({ report }: { report: DayReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useToday();
   const confirmAsPlanned = useConfirmAsPlanned(report);
   const isToday = report.date === today;

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DayReport } from '@/domain/dayReport';
 import { createInterval, findOverlappingEntry, getEntryRange } from '@/domain/entries';
@@ -24,6 +23,7 @@ import { useFormatters } from '@/features/shared/useFormatters';
 import { useIntervalText } from '@/features/shared/useIntervalText';
 import { useRecentChoices } from '@/features/shared/useRecentChoices';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -32,7 +32,7 @@ import { DaySheet } from './DaySheet';
 import { type GapParams, getDefaultTimes, getEntryTimes, parseGapParams } from './entryDefaults';
 
 function useDeleteEntry(submitAction: ReturnType<typeof useSubmitAction>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (entry: LogEntry) =>
     submitAction(actions.deleteEntry(entry), { message: t('entry.deleted'), canUndo: true });
 }
@@ -47,7 +47,7 @@ function EntryForm({
   gapParams: GapParams;
 }) {
   const { date, entries } = report;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const { clock } = useServices().device;
   const getAppearance = useGetAppearance();
@@ -121,7 +121,7 @@ function EntryForm({
 }
 
 function CalendarEntry({ entry }: { entry: LogEntry }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { name } = useGetAppearance()(entry.activityId);
   const item = toTimelineItem(entry);
   const timeText = useIntervalText()(item, item.zoneOffset);

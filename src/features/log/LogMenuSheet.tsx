@@ -3,7 +3,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sofa from 'lucide-react-native/icons/sofa';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import { useTranslation } from 'react-i18next';
 
 import { type DayReport, isConfirmed } from '@/domain/dayReport';
 import { MenuRow } from '@/features/shared/MenuRow';
@@ -11,6 +10,7 @@ import { useToday } from '@/features/shared/services';
 import { Sheet } from '@/features/shared/Sheet';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { List } from '@/ui/List';
 
@@ -18,7 +18,7 @@ import { DaySheet } from './DaySheet';
 
 function LogMenu({ report }: { report: DayReport }) {
   const { date, dayType, regularDayType } = report;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const isFuture = date > useToday();
   const submitAction = useSubmitAction();

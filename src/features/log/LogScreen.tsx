@@ -4,15 +4,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useState } from 'react';
 
 import { getWeekRange, type IsoDate, shiftDate, toIsoDate, toLocalDate } from '@/domain/dates';
-import { buildDayReport, type DayReport } from '@/domain/dayReport';
 import { DateTimePicker } from '@/features/shared/DateTimePicker';
 import { useCollection, useToday } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useReportSource } from '@/features/shared/useReportSource';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button, ButtonRow, IconButton } from '@/ui/Button';
 import { TabHeader } from '@/ui/Header';
 import { Notice } from '@/ui/Notice';
@@ -23,12 +22,14 @@ import { ConfirmedDayCard, PlanActualCard } from './DayCards';
 import { EmptyDay } from './EmptyDay';
 import { QuickStart } from './QuickStart';
 import { Timeline } from './Timeline';
-import { useDateParam } from './useDayReport';
+import { useDateParam, useDayReport } from './useDayReport';
 import { WeekStrip } from './WeekStrip';
 
-function DayContent({ report }: { report: DayReport }) {
-  const { t } = useTranslation();
-  const { date, dayType, entries, actualFreeMinutes } = report;
+function DayContent({ date }: { date: IsoDate }) {
+  const t = useTranslate();
+  const report = useDayReport(date);
+  if (!report) return <Skeleton label={t('common.loading')} />;
+  const { dayType, entries, actualFreeMinutes } = report;
   const isEmpty = entries.length === 0 && actualFreeMinutes === null;
   return (
     <>
@@ -43,7 +44,7 @@ function DayContent({ report }: { report: DayReport }) {
 }
 
 function LogFooter({ date }: { date: IsoDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasSession = useCollection('focusSession') !== null;
   return (
     <ButtonRow>
@@ -63,7 +64,7 @@ function LogFooter({ date }: { date: IsoDate }) {
 }
 
 function useDateTitle(date: IsoDate): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const today = useToday();
   if (date === today) return t('log.today');
@@ -73,9 +74,11 @@ function useDateTitle(date: IsoDate): string {
 }
 
 export function LogScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const today = useToday();
   const date = useDateParam();
+  // The week strip shows a new selection at once, and the day's content follows.
+  const contentDate = useDeferredValue(date);
   const title = useDateTitle(date);
   const week = getWeekRange(date, useCollection('settings').weekStart);
   const source = useReportSource(week);
@@ -121,11 +124,7 @@ export function LogScreen() {
         confirmedDates={source?.history.checkIns.map((checkIn) => checkIn.date) ?? []}
         onSelect={selectDate}
       />
-      {source ? (
-        <DayContent report={buildDayReport(source, date)} />
-      ) : (
-        <Skeleton label={t('common.loading')} />
-      )}
+      <DayContent date={contentDate} />
       <QuickStart />
     </Screen>
   );

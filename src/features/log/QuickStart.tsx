@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { sortByRecency } from '@/domain/activities';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { toExistingChoice } from '@/features/shared/activityOptions';
 import { useData } from '@/features/shared/services';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { SectionHeader } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
@@ -13,7 +13,7 @@ import { Chip, ChipGroup } from '@/ui/Chip';
 const CHIP_COUNT = 5;
 
 export function QuickStart() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getAppearance = useGetAppearance();
   const runAction = useRunExclusiveAction();
   const activities = sortByRecency(useData()).slice(0, CHIP_COUNT);

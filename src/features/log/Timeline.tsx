@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IsoDate } from '@/domain/dates';
@@ -10,12 +9,13 @@ import { buildTimeline, type TimelineItem } from '@/domain/timeline';
 import { ActivityRow } from '@/features/shared/ActivityRow';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useIntervalText } from '@/features/shared/useIntervalText';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Icon } from '@/ui/Icon';
 import { ListCard, ListRow } from '@/ui/List';
 import { RADII, SIZES, useColors } from '@/ui/theme';
 
 function TimelineRow({ date, item }: { date: IsoDate; item: TimelineItem }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDuration } = useFormatters();
   const { entry, startTime, zoneOffset } = item;

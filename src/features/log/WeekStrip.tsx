@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -14,6 +13,7 @@ import {
 } from '@/domain/dates';
 import { useToday } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { usePlayHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -30,7 +30,7 @@ interface DayButtonProps {
 }
 
 function DayButton({ date, isSelected, isConfirmed, onSelect }: DayButtonProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDate, formatNumber, formatWeekday } = useFormatters();
   const playHaptic = usePlayHaptic();

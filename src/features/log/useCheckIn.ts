@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { createCheckInDraft, getCheckInFreeMinutes } from '@/domain/checkIns';
 import type { IsoDate } from '@/domain/dates';
 import type { DayReport } from '@/domain/dayReport';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 
 export function openCheckIn(date: IsoDate): void {
@@ -13,7 +13,7 @@ export function openCheckIn(date: IsoDate): void {
 
 /** Returns the function that confirms a date as planned, or opens the sheet if the plan exceeds it. */
 export function useConfirmAsPlanned(report: DayReport): () => void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const runAction = useRunExclusiveAction();
   return () => {
     const input = { date: report.date, items: createCheckInDraft(report) };

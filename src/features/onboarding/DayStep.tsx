@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { type DayKey, getDayBlocks } from '@/domain/plan';
 
@@ -10,6 +9,7 @@ import { AddBlockButton, BlockList } from '@/features/shared/BlockList';
 import { DaySummaryCard } from '@/features/shared/DaySummaryCard';
 import { useCollection } from '@/features/shared/services';
 import { useBlockOptions } from '@/features/shared/useBlockOptions';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
@@ -41,7 +41,7 @@ function Suggestions({ day }: { day: DayKey }) {
 }
 
 function DayStep({ dayType, nextPath }: { dayType: DayType; nextPath: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const day = { schedule: 'current', dayType } as const;
   const footer = (
     <ButtonRow>

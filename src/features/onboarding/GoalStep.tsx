@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { getPlan, getWeeklyFreeMinutes, isPlanEmpty } from '@/domain/plan';
 
 import { GoalField, useSuggestedGoalHours } from '@/features/shared/GoalField';
 import { useData } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Card, HeroCard } from '@/ui/Card';
@@ -17,7 +16,7 @@ import { useOnboardingDraft } from './draft';
 import { StepHeader, StepTitle } from './StepHeader';
 
 export function GoalStep() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeeklyFree } = useFormatters();
   const plan = getPlan(useData());
   const suggestedHours = useSuggestedGoalHours();

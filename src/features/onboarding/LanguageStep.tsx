@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LANGUAGES } from '@/domain/languages';
@@ -10,6 +9,7 @@ import { useBackupImport } from '@/features/shared/useBackupImport';
 import { useProgressTask } from '@/features/shared/useProgressTask';
 import { useRunAction } from '@/features/shared/useRunAction';
 import { LANGUAGE_INFO } from '@/i18n/languageInfo';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
@@ -21,7 +21,7 @@ import { useIsCompact } from '@/ui/useIsCompact';
 import { StepTitle } from './StepHeader';
 
 export function LanguageStep() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const settings = useCollection('settings');
   const isCompact = useIsCompact();
   const runAction = useRunAction();
@@ -29,6 +29,7 @@ export function LanguageStep() {
   const importBackup = useBackupImport(runWithProgress);
   return (
     <Screen
+      isLaunchScreen
       footer={
         <>
           <Button

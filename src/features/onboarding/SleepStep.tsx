@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { getFreeMinutesAfterSave } from '@/domain/blocks';
 import { CATEGORY_COLORS } from '@/domain/categories';
@@ -11,6 +10,7 @@ import { DurationField } from '@/features/shared/DurationField';
 import { useData } from '@/features/shared/services';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
 import { createBuiltInNameGetter } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -27,7 +27,7 @@ const SLEEP_STEP_MINUTES = 15;
 const SLEEP_PRESETS = [360, 420, 480, 540];
 
 export function SleepStep() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const data = useData();
   const [draft, updateDraft] = useOnboardingDraft();
   const runAction = useRunExclusiveAction();

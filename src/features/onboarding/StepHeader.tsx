@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/features/shared/StackHeader';
+import { useTranslate } from '@/i18n/useTranslate';
 import { BarHeader } from '@/ui/Header';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -11,7 +11,7 @@ import { useIsCompact } from '@/ui/useIsCompact';
 const STEPS = ['language', 'template', 'sleep', 'weekday', 'weekend', 'goal'] as const;
 
 export function StepHeader({ step }: { step: (typeof STEPS)[number] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const stepIndex = STEPS.indexOf(step);
   return (

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import type { TemplateId } from '@/domain/templates';
 import { useCollection } from '@/features/shared/services';
 import { TemplateGrid } from '@/features/shared/TemplateGrid';
 import { useDialogs } from '@/features/shared/useDialogs';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -16,7 +16,7 @@ import { StepHeader, StepTitle } from './StepHeader';
 const openSleepStep = () => router.navigate('/onboarding/sleep');
 
 export function TemplateStep() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [{ selectedTemplateId, startedTemplateId }, updateDraft] = useOnboardingDraft();
   const hasBlocks = useCollection('planBlocks').length > 0;
   const runAction = useRunExclusiveAction();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MINUTES_PER_WEEK } from '@/domain/dates';
@@ -13,6 +12,7 @@ import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { openActivity } from '@/features/shared/navigation';
 import { useDayMinutesText } from '@/features/shared/useDayMinutesText';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { SectionHeader } from '@/ui/Card';
 import { Dot } from '@/ui/Icon';
 import { ListCard } from '@/ui/List';
@@ -64,7 +64,7 @@ function LegendRow({ activityId, name, color, weekText, daysText }: LegendRowPro
 }
 
 export function Legend({ plan }: { plan: Plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDuration, formatWeeklyFree } = useFormatters();
   const getAppearance = useGetAppearance();

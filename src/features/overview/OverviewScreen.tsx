@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
 
 import { getPlan, isPlanEmpty, type Plan } from '@/domain/plan';
 import { DAY_TYPES } from '@/domain/schemas';
 import { DayDonutCard } from '@/features/shared/DayDonutCard';
 import { PlanEmptyState } from '@/features/shared/PlanEmptyState';
 import { useData } from '@/features/shared/services';
+import { useTranslate } from '@/i18n/useTranslate';
 import { IconButton } from '@/ui/Button';
 import { TabHeader } from '@/ui/Header';
 import { Notice } from '@/ui/Notice';
@@ -20,7 +20,7 @@ import { WeekSoFar } from './WeekSoFar';
 import { WinBackCard } from './WinBackCard';
 
 function PlanOverview({ plan }: { plan: Plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const emptyDayType = DAY_TYPES.find((dayType) => plan[dayType].length === 0);
   return (
     <>
@@ -44,7 +44,7 @@ function PlanOverview({ plan }: { plan: Plan }) {
 }
 
 export function OverviewScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const plan = getPlan(useData());
   const header = (
     <TabHeader title={t('tabs.overview')}>
@@ -61,7 +61,7 @@ export function OverviewScreen() {
     </TabHeader>
   );
   return (
-    <Screen header={header}>
+    <Screen isLaunchScreen header={header}>
       {isPlanEmpty(plan) ? (
         <PlanEmptyState message={t('planEmpty.overview')} />
       ) : (

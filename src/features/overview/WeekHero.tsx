@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getIsoWeekday, listIsoWeekdays } from '@/domain/dates';
@@ -13,6 +12,7 @@ import {
 import { useCollection, useToday } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { describeGoal } from '@/i18n/goalText';
+import { useTranslate } from '@/i18n/useTranslate';
 import { ProgressBar, VerticalBar } from '@/ui/Bars';
 import { HeroCard } from '@/ui/Card';
 import { Figure } from '@/ui/Figure';
@@ -62,7 +62,7 @@ function WeekBars({ plan }: { plan: Plan }) {
 }
 
 export function WeekHero({ plan }: { plan: Plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const formatters = useFormatters();
   const progress = getGoalProgress(plan);

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getIsoWeekday, getWeekRange, toLocalDate } from '@/domain/dates';
@@ -13,6 +12,7 @@ import { useCollection, useToday } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useNow } from '@/features/shared/useNow';
 import { useReportSource } from '@/features/shared/useReportSource';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Card, SectionHeader } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Divider, List, ListRow } from '@/ui/List';
@@ -23,7 +23,7 @@ import { RADII, SPACING, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 function DayMarker({ day }: { day: DayReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDate, formatNumber, formatWeekday } = useFormatters();
   const isToday = useToday() === day.date;
@@ -61,7 +61,7 @@ function DayMarker({ day }: { day: DayReport }) {
 }
 
 function EstimateRow({ week }: { week: WeekReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const minutes = getEstimatedFreeMinutes(week, useNow());
   return (
@@ -74,7 +74,7 @@ function EstimateRow({ week }: { week: WeekReport }) {
 }
 
 function WeekCard({ week }: { week: WeekReport }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeeklyFree } = useFormatters();
   return (
     <Card style={styles.card}>
@@ -105,7 +105,7 @@ function WeekCard({ week }: { week: WeekReport }) {
 }
 
 export function WeekSoFar() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const range = getWeekRange(useToday(), useCollection('settings').weekStart);
   const source = useReportSource(range);
   const week = source && buildWeekReport(source, range);

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { getRecoverableTime } from '@/domain/comparison';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { CalloutCard } from '@/features/shared/CalloutCard';
 import { useData } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 
 export function WinBackCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeeklyAmount } = useFormatters();
   const getAppearance = useGetAppearance();
   const { source, minutes, largestActivityId } = getRecoverableTime(useData());

@@ -1,7 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -9,7 +10,7 @@ import { SPACING, useColors } from '@/ui/theme';
 
 /** Replaces the navigator after a rendering error. It shows no user data, so it needs no lock. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   return (
     <ScrollView

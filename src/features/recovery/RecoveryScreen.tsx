@@ -1,5 +1,4 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressOverlay } from '@/features/shared/ProgressOverlay';
 import { useAppState, useServices } from '@/features/shared/services';
@@ -7,6 +6,7 @@ import { useAuthenticate } from '@/features/shared/useAuthenticate';
 import { useBackupImport } from '@/features/shared/useBackupImport';
 import { useProgressTask } from '@/features/shared/useProgressTask';
 import { useShareFile } from '@/features/shared/useShareFile';
+import { useTranslate } from '@/i18n/useTranslate';
 import { createRawDataFile } from '@/store/backup';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -14,7 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
 
 export function RecoveryScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, store, toastStore } = useServices();
   const isNewerVersion = useAppState((state) => state.status === 'newerVersion');
   const [progress, runWithProgress] = useProgressTask();

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { listCorrections, type PlanCorrection } from '@/domain/corrections';
 import type { ReportSource } from '@/domain/dayReport';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
@@ -7,6 +5,7 @@ import { ActivityTile } from '@/features/shared/ActivityRow';
 import { useCollection } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Card, SectionHeader } from '@/ui/Card';
@@ -15,7 +14,7 @@ import { Text } from '@/ui/Text';
 
 function CorrectionCard({ correction }: { correction: PlanCorrection }) {
   const { activityId, dayType, confirmedDayCount, plannedMinutes, suggestedMinutes } = correction;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { name } = useGetAppearance()(activityId);
   const runAction = useRunExclusiveAction();
@@ -49,7 +48,7 @@ function CorrectionCard({ correction }: { correction: PlanCorrection }) {
 }
 
 export function Corrections({ source }: { source: ReportSource }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const corrections = listCorrections(source, useCollection('activities'));
   if (corrections.length === 0) return null;
   return (

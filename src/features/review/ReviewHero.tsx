@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DAYS_PER_WEEK } from '@/domain/dates';
 import type { WeekReport } from '@/domain/review';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { HeroCard } from '@/ui/Card';
 import { Figure } from '@/ui/Figure';
 import { Icon, type IconComponent } from '@/ui/Icon';
@@ -45,7 +45,7 @@ interface ReviewHeroProps {
 }
 
 export function ReviewHero({ week, isCurrentWeek, onPrevious, onNext }: ReviewHeroProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDateRange, formatHours, formatWeeklyFree } = useFormatters();
   const { confirmedDayCount, goalHours } = week;
   const isOpen = isCurrentWeek && confirmedDayCount < DAYS_PER_WEEK;

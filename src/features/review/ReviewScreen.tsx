@@ -1,7 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ReportSource } from '@/domain/dayReport';
 import { isPlanEmpty } from '@/domain/plan';
@@ -12,6 +11,7 @@ import { PlanEmptyState } from '@/features/shared/PlanEmptyState';
 import { useCollection, useToday } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useReportSource } from '@/features/shared/useReportSource';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button } from '@/ui/Button';
 import { Card, SectionHeader } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -23,7 +23,7 @@ import { ReviewHero } from './ReviewHero';
 import { WeekChart } from './WeekChart';
 
 function WeekActivities({ week, isCurrentWeek }: { week: WeekReport; isCurrentWeek: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (week.confirmedDayCount === 0) {
     return (
       <EmptyState
@@ -53,7 +53,7 @@ function WeekActivities({ week, isCurrentWeek }: { week: WeekReport; isCurrentWe
 }
 
 function Review({ source, weeks }: { source: ReportSource; weeks: readonly WeekReport[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [chosenIndex, setChosenIndex] = useState(-1);
   const indexes = weeks.flatMap((week, index) => (week.hasData ? [index] : []));
   const selectedIndex = indexes.includes(chosenIndex) ? chosenIndex : (indexes.at(-1) ?? -1);
@@ -86,7 +86,7 @@ function Review({ source, weeks }: { source: ReportSource; weeks: readonly WeekR
 }
 
 export function ReviewScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { weekStart } = useCollection('settings');
   const source = useReportSource(getReviewRange(useToday(), weekStart));
   return (

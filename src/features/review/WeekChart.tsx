@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MINUTES_PER_HOUR } from '@/domain/dates';
 import type { WeekReport } from '@/domain/review';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { VerticalBar } from '@/ui/Bars';
 import { Card } from '@/ui/Card';
 import { Dot } from '@/ui/Icon';
@@ -24,7 +24,7 @@ interface WeekColumnProps {
 }
 
 function WeekColumn({ week, scaleMinutes, isSelected, onSelect }: WeekColumnProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDateRange, formatNumber, formatWeeklyFree } = useFormatters();
   const barWidth = useIsCompact() ? 12 : 16;
@@ -91,7 +91,7 @@ function WeekColumn({ week, scaleMinutes, isSelected, onSelect }: WeekColumnProp
 }
 
 function ChartLegend({ hasGoal }: { hasGoal: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const items = [
     { label: t('review.actual'), symbol: <Dot color={colors.freeTime} /> },
@@ -129,7 +129,7 @@ interface WeekChartProps {
 }
 
 export function WeekChart({ weeks, selectedIndex, onSelect }: WeekChartProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const weeksWithData = weeks.filter((week) => week.hasData);
   const values = weeksWithData.flatMap((week) => [

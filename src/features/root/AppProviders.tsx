@@ -13,6 +13,7 @@ import { useOnForeground } from '@/features/shared/useOnForeground';
 import { createBuiltInNameGetter } from '@/i18n/activityName';
 import { createFormatters } from '@/i18n/formatters';
 import { createI18n } from '@/i18n/i18n';
+import { TranslateContext } from '@/i18n/useTranslate';
 import { createAppStore } from '@/store/appStore';
 import { createLockStore } from '@/store/lockStore';
 import { HapticsContext } from '@/ui/haptics';
@@ -54,7 +55,7 @@ function startServices({
   };
 }
 
-function FormattersProvider({ children }: { children: ReactNode }) {
+function LanguageProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { locale } = useServices().device;
   const language = useAppState((state) => state.data.settings.language);
@@ -68,7 +69,11 @@ function FormattersProvider({ children }: { children: ReactNode }) {
     () => createFormatters(t, language, preferences),
     [t, language, preferences],
   );
-  return <FormattersContext value={formatters}>{children}</FormattersContext>;
+  return (
+    <TranslateContext value={t}>
+      <FormattersContext value={formatters}>{children}</FormattersContext>
+    </TranslateContext>
+  );
 }
 
 /** Keeps the splash screen until the data and the fonts are loaded. */
@@ -80,7 +85,7 @@ function LaunchGate({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (isLaunched) application.hideSplashScreen();
   }, [application, isLaunched]);
-  return isLaunched && <FormattersProvider>{children}</FormattersProvider>;
+  return isLaunched && <LanguageProvider>{children}</LanguageProvider>;
 }
 
 export function AppProviders({ device, children }: { device: Device; children: ReactNode }) {

@@ -3,8 +3,9 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Clock from 'lucide-react-native/icons/clock';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { usePlayHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
@@ -20,7 +21,7 @@ export const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const playHaptic = usePlayHaptic();
   const selectedName = state.routes[state.index]?.name;

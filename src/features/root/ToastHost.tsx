@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,6 +10,7 @@ import { useStore } from 'zustand';
 import { useAppState, useLockState, useServices } from '@/features/shared/services';
 import type { ToastItem } from '@/features/shared/toastStore';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Overlay } from '@/ui/Overlay';
 import { SPACING } from '@/ui/theme';
 import { Toast } from '@/ui/Toast';
@@ -21,7 +21,7 @@ const LONG_TIMEOUT_MS = 7000;
 
 function TimedToast({ toast }: { toast: ToastItem }) {
   const { id, kind, message, undoableCommit } = toast;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { toastStore } = useServices();
   const runAction = useRunExclusiveAction();
   const isSuperseded = useAppState(

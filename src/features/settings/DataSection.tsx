@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { MENU_TILE_SIZE, MenuRow } from '@/features/shared/MenuRow';
 import { ProgressOverlay } from '@/features/shared/ProgressOverlay';
@@ -12,6 +11,7 @@ import { useDialogs } from '@/features/shared/useDialogs';
 import { useProgressTask } from '@/features/shared/useProgressTask';
 import { useShareFile } from '@/features/shared/useShareFile';
 import { createBuiltInNameGetter } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 import { createBackupFile, createCsvFile } from '@/store/backup';
 import { Field } from '@/ui/Field';
 import { IconTile } from '@/ui/Icon';
@@ -19,7 +19,7 @@ import { ListCard, ListRow } from '@/ui/List';
 import { useColors } from '@/ui/theme';
 
 function DeleteAllRow({ exportBackup }: { exportBackup: () => Promise<boolean> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { device, store, toastStore } = useServices();
   const { showDialog } = useDialogs();
@@ -64,7 +64,7 @@ function DeleteAllRow({ exportBackup }: { exportBackup: () => Promise<boolean> }
 }
 
 export function DataSection() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, store } = useServices();
   const [progress, runWithProgress] = useProgressTask();
   const importBackup = useBackupImport(runWithProgress);

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GoalField, useSuggestedGoalHours } from '@/features/shared/GoalField';
 import { useCollection } from '@/features/shared/services';
 import { Sheet } from '@/features/shared/Sheet';
 import { SheetActions } from '@/features/shared/SheetActions';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 
 export function GoalSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [savedHours] = useState(useCollection('goal').weeklyFreeHours);
   const suggestedHours = useSuggestedGoalHours();
   const [hours, setHours] = useState<number | null>(savedHours > 0 ? savedHours : suggestedHours);

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { LANGUAGES } from '@/domain/languages';
 import { useCollection } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useRunAction } from '@/features/shared/useRunAction';
 import { LANGUAGE_INFO } from '@/i18n/languageInfo';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { ListCard } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
@@ -12,7 +11,7 @@ import { SelectionRow } from '@/ui/SelectionRows';
 import { Text } from '@/ui/Text';
 
 export function LanguageScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const settings = useCollection('settings');
   const runAction = useRunAction();
   return (

@@ -1,7 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useTranslation } from 'react-i18next';
 
 import { MENU_TILE_SIZE } from '@/features/shared/MenuRow';
 import { useCollection, useServices } from '@/features/shared/services';
@@ -9,6 +8,7 @@ import { useAuthenticate } from '@/features/shared/useAuthenticate';
 import { useDeviceQuery } from '@/features/shared/useDeviceQuery';
 import { useOnForeground } from '@/features/shared/useOnForeground';
 import { useRunAction } from '@/features/shared/useRunAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Field } from '@/ui/Field';
 import { IconTile } from '@/ui/Icon';
@@ -16,7 +16,7 @@ import { ListCard } from '@/ui/List';
 import { SelectionRow } from '@/ui/SelectionRows';
 
 function LockRow() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, toastStore } = useServices();
   const { biometricLock } = useCollection('settings');
   const runAction = useRunAction();
@@ -50,7 +50,7 @@ function LockRow() {
 }
 
 export function PrivacySection() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { platform } = useServices().device.application;
   const { privacyCover } = useCollection('settings');
   const runAction = useRunAction();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { parseClockTime, toClockTime } from '@/domain/dates';
 import { useCollection, useServices } from '@/features/shared/services';
@@ -8,6 +7,7 @@ import { TimeField } from '@/features/shared/TimeField';
 import { useOpenSystemSettings } from '@/features/shared/useOpenSystemSettings';
 import { useRunAction } from '@/features/shared/useRunAction';
 import { WeekdayChips } from '@/features/shared/WeekdayChips';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -18,7 +18,7 @@ import { useIsReminderActive } from './useIsReminderActive';
 
 /** Each change is saved at once. */
 export function ReminderSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { notifications } = useServices().device;
   const { reminderWeekday, reminderTime } = useCollection('goal');
   const isActive = useIsReminderActive();

@@ -6,7 +6,6 @@ import Languages from 'lucide-react-native/icons/languages';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sofa from 'lucide-react-native/icons/sofa';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 
 import { getFirstIsoWeekday, parseClockTime } from '@/domain/dates';
 import { MenuRow } from '@/features/shared/MenuRow';
@@ -15,6 +14,7 @@ import { StackHeader } from '@/features/shared/StackHeader';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useWeekendDaysText } from '@/features/shared/WeekdayChips';
 import { LANGUAGE_INFO } from '@/i18n/languageInfo';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Field } from '@/ui/Field';
 import { ListCard } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
@@ -25,7 +25,7 @@ import { PrivacySection } from './PrivacySection';
 import { useIsReminderActive } from './useIsReminderActive';
 
 function WeekSection() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatHours, formatMinuteOfDay, formatWeekday } = useFormatters();
   const { achievements, goal, settings } = useData();
   const isReminderActive = useIsReminderActive();
@@ -71,7 +71,7 @@ function WeekSection() {
 }
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { version } = useServices().device.application;
   const { flag, name } = LANGUAGE_INFO[useCollection('settings').language];
   return (

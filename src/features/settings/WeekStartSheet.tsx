@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { getFirstIsoWeekday, WEEK_STARTS } from '@/domain/dates';
 import { useCollection } from '@/features/shared/services';
 import { Sheet } from '@/features/shared/Sheet';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { List } from '@/ui/List';
 import { SelectionRow } from '@/ui/SelectionRows';
 
 export function WeekStartSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeekday } = useFormatters();
   const settings = useCollection('settings');
   const submitAction = useSubmitAction();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getPlan, getWeeklyFreeMinutes, isPlanEmpty } from '@/domain/plan';
 import { toggleValue } from '@/domain/records';
@@ -10,11 +9,12 @@ import { SheetActions } from '@/features/shared/SheetActions';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
 import { WeekdayChips } from '@/features/shared/WeekdayChips';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Notice } from '@/ui/Notice';
 
 export function WeekendDaysSheet() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeeklyFree } = useFormatters();
   const savedPlan = getPlan(useData());
   const [weekendDays, setWeekendDays] = useState(savedPlan.weekendDays);

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MENU_TILE_SIZE } from '@/features/shared/MenuRow';
 import { useServices } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Field } from '@/ui/Field';
 import { ListCard, ListRow } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
@@ -15,7 +15,7 @@ import { WidgetPreviews } from './WidgetPreviews';
 const STEPS = ['hold', 'open', 'add'] as const;
 
 export function WidgetHelpScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { platform } = useServices().device.application;
   return (

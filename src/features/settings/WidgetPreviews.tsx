@@ -1,11 +1,11 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getPlan } from '@/domain/plan';
 import { buildWidgetContent, type WidgetContent } from '@/effects/syncWidgets';
 import { useData } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { ProgressBar } from '@/ui/Bars';
 import { HeroCard } from '@/ui/Card';
 import { Field } from '@/ui/Field';
@@ -80,7 +80,7 @@ function MediumContent({ content }: { content: WidgetContent }) {
 
 /** Pictures of both widget sizes, with the user's own figures. */
 export function WidgetPreviews() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const content = buildWidgetContent(getPlan(useData()), t, useFormatters());
   const emptyText = (
     <>

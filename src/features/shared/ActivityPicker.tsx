@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ActivityChoice } from '@/domain/activities';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Column } from '@/ui/Stack';
@@ -30,7 +30,7 @@ function NewActivityFields({
   value,
   onChange,
 }: { value: NewChoice } & Pick<ActivityPickerProps, 'onChange'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const nameError = useActivityNameError(value.name);
   return (
     <Column gap="md">
@@ -57,7 +57,7 @@ export function ActivityPicker({
   value,
   onChange,
 }: ActivityPickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const describeChoice = useDescribeChoice();
   const [isExpanded, setIsExpanded] = useState(false);
   if (value?.kind === 'new') return <NewActivityFields value={value} onChange={onChange} />;

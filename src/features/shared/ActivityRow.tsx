@@ -13,6 +13,12 @@ export function ActivityRow({
   activityId,
   ...props
 }: { activityId: string } & Partial<ListRowProps>) {
-  const { name } = useGetAppearance()(activityId);
-  return <ListRow title={name} leading={<ActivityTile activityId={activityId} />} {...props} />;
+  const { name, icon, color } = useGetAppearance()(activityId);
+  return (
+    <ListRow
+      title={name}
+      leading={<IconTile icon={icon} color="onActivity" backgroundColor={color} />}
+      {...props}
+    />
+  );
 }

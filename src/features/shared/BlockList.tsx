@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { type DayKey, getDayBlocks } from '@/domain/plan';
 import type { PlanBlock } from '@/domain/schemas';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { SPACING } from '@/ui/theme';
@@ -70,7 +70,7 @@ export function AddBlockButton({
   day,
   variant,
 }: { day: DayKey } & Pick<ComponentProps<typeof Button>, 'variant'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Button
       variant={variant}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { PlanBlock } from '@/domain/schemas';
+import { useTranslate } from '@/i18n/useTranslate';
 import { usePlayHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
 import { Divider } from '@/ui/List';
@@ -28,7 +28,7 @@ export function openBlockSheet({ id, schedule, dayType }: PlanBlock): void {
 }
 
 export function BlockRow({ block, isFirst, isLast, onMove }: BlockRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatDuration } = useFormatters();
   const playHaptic = usePlayHaptic();

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { CATEGORIES, type Category, CATEGORY_COLORS } from '@/domain/categories';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 
@@ -11,7 +10,7 @@ export function CategoryChips({
   value: Category;
   onChange: (category: Category) => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Field label={t('activity.category')}>
       <ChipGroup>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type DayKey, getFreeMinutes } from '@/domain/plan';
 import type { ActivityMinutes } from '@/domain/schemas';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Card } from '@/ui/Card';
 import { Donut } from '@/ui/Donut';
 import { Text } from '@/ui/Text';
@@ -22,7 +22,7 @@ interface DayDonutCardProps {
 
 /** One of two cards in a row. */
 export function DayDonutCard({ title, items, day }: DayDonutCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const activities = useCollection('activities');
   const isCompact = useIsCompact();

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { type DayKey, getDayBlocks, getFreeMinutes, sumMinutes } from '@/domain/plan';
+import { useTranslate } from '@/i18n/useTranslate';
 import { StackedBar } from '@/ui/Bars';
 import { Card } from '@/ui/Card';
 
@@ -10,7 +9,7 @@ import { useCollection } from './services';
 import { useFormatters } from './useFormatters';
 
 export function DaySummaryCard({ day }: { day: DayKey }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const activities = useCollection('activities');
   const blocks = getDayBlocks(useCollection('planBlocks'), day);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/dates';
 import { parseDuration } from '@/domain/numbers';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Notice } from '@/ui/Notice';
 import { Column, Row } from '@/ui/Stack';
@@ -41,7 +41,7 @@ export function DurationField({
   presets,
   onChange,
 }: DurationFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const stepperLabels = useStepperLabels(label);
   const [typed, setTyped] = useState<TypedDuration | null>(null);

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '@/i18n/useTranslate';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
@@ -8,7 +7,7 @@ import { useFormatters } from './useFormatters';
 
 /** The free time of one day, with a secondary figure beside it. */
 export function FreeTimeSummary({ freeMinutes, detail }: { freeMinutes: number; detail: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   return (
     <Row accessible wrap justify="space-between" align="baseline" style={{ columnGap: SPACING.md }}>

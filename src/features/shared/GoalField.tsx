@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { parseDecimal } from '@/domain/numbers';
 import { getGoalProgress, getPlan, getWeeklyFreeHours, isPlanEmpty } from '@/domain/plan';
@@ -12,6 +11,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useColors } from '@/ui/theme';
 import { describeGoal } from '@/i18n/goalText';
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { useData } from './services';
 import { StepperValue } from './StepperValue';
@@ -36,7 +36,7 @@ interface GoalFieldProps {
 }
 
 export function GoalField({ hours, onChange }: GoalFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const formatters = useFormatters();
   const stepperLabels = useStepperLabels(t('goal.title'));

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ActivityTotal } from '@/domain/review';
+import { useTranslate } from '@/i18n/useTranslate';
 import { ProgressBar } from '@/ui/Bars';
+import { useDeferredItems } from '@/ui/deferredRendering';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
@@ -12,7 +12,7 @@ import { useFormatters } from './useFormatters';
 const SCALE_HEADROOM = 1.04;
 
 function PlanActualBar({ total, scaleMinutes }: { total: ActivityTotal; scaleMinutes: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { name, color } = useGetAppearance()(total.activityId);
   const { plannedMinutes, actualMinutes } = total;
@@ -49,7 +49,7 @@ export function PlanActualBars({ totals }: { totals: readonly ActivityTotal[] })
     1,
     ...totals.flatMap((total) => [total.plannedMinutes, total.actualMinutes]),
   );
-  return totals.map((total) => (
+  return useDeferredItems(totals).map((total) => (
     <PlanActualBar
       key={total.activityId}
       total={total}

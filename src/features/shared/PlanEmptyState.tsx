@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -14,7 +15,7 @@ export function PlanEmptyState({
   message: string;
   icon?: IconComponent;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <EmptyState icon={icon} title={t('planEmpty.title')} message={message}>
       <Button label={t('planEmpty.describe')} onPress={() => router.push('/day-editor')} />

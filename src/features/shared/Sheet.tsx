@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/Stack';
@@ -25,7 +26,7 @@ interface SheetProps {
 
 /** The frame of every sheet route. */
 export function Sheet({ title, subtitle, leading, children }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { device, toastStore } = useServices();
   const { sheets } = device;

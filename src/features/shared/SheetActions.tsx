@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { Button, ButtonRow } from '@/ui/Button';
 
@@ -12,7 +13,7 @@ interface SheetActionsProps {
 }
 
 export function SheetActions({ saveLabel, deleteLabel, onSave, onDelete }: SheetActionsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ButtonRow>
       {onDelete && (

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { IconButton } from '@/ui/Button';
 import { BarHeader } from '@/ui/Header';
@@ -9,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { useCloseRoute } from './navigation';
 
 export function BackButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const closeRoute = useCloseRoute();
   return <IconButton icon={ChevronLeft} label={t('common.back')} onPress={closeRoute} />;
 }

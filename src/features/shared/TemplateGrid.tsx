@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { startPlan } from '@/domain/onboarding';
 import { getPlan, getWeeklyFreeMinutes } from '@/domain/plan';
 import { TEMPLATE_IDS, type TemplateId } from '@/domain/templates';
 import { createBuiltInNameGetter } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Donut } from '@/ui/Donut';
 import { usePlayHaptic } from '@/ui/haptics';
 import { CheckIndicator } from '@/ui/SelectionRows';
@@ -22,7 +22,7 @@ const DONUT_SIZE = 106;
 
 /** Returns the data that applying a template to a blank plan gives, with temporary IDs. */
 function useTemplatePreview(templateId: TemplateId) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const idCounter = { count: 0 };
   const context = {
     now: 0,
@@ -39,7 +39,7 @@ interface TemplateCardProps {
 }
 
 function TemplateCard({ templateId, isSelected, onPress }: TemplateCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { formatWeeklyFree } = useFormatters();
   const preview = useTemplatePreview(templateId);

@@ -9,13 +9,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TramFront from 'lucide-react-native/icons/tram-front';
-import { useTranslation } from 'react-i18next';
 
 import { isCalendarActivity } from '@/domain/activities';
 import { type Category, CATEGORY_COLORS } from '@/domain/categories';
 import { findById } from '@/domain/records';
 import type { Activity } from '@/domain/schemas';
 import { formatActivityName } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 import type { IconComponent } from '@/ui/Icon';
 
 import { useCollection } from './services';
@@ -45,7 +45,7 @@ function getIcon(activity: Activity | undefined): IconComponent {
 
 /** Returns the function that gives an activity's name, colour and icon, also for a deleted one. */
 export function useGetAppearance(): (activityId: string) => ActivityAppearance {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const activities = useCollection('activities');
   return (activityId) => {
     const activity = findById(activities, activityId);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { type ActivityChoice, listSuggestedKeys } from '@/domain/activities';
 import { BUILT_IN_CATEGORIES } from '@/domain/builtInActivities';
 import { CATEGORY_COLORS } from '@/domain/categories';
 import { createBuiltInNameGetter } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { useGetAppearance } from './activityAppearance';
 import { useCollection } from './services';
@@ -26,7 +25,7 @@ export function getChoiceKey(choice: ActivityChoice): string {
 
 /** Returns the common activities that the user does not have yet. */
 export function useSuggestedChoices(): ActivityChoice[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return listSuggestedKeys(useCollection('activities'), createBuiltInNameGetter(t)).map(
     (builtInKey) => ({ kind: 'builtIn', builtInKey }),
   );
@@ -34,7 +33,7 @@ export function useSuggestedChoices(): ActivityChoice[] {
 
 /** Returns the function that gives the name and colour of a choice. An unsaved one has its category's colour. */
 export function useDescribeChoice(): (choice: ActivityChoice) => { name: string; color: string } {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getAppearance = useGetAppearance();
   return (choice) => {
     switch (choice.kind) {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { CATEGORY_COLORS } from '@/domain/categories';
 import { type DayKey, getFreeMinutes, sumByActivity } from '@/domain/plan';
 import { findById } from '@/domain/records';
 import type { Activity, ActivityMinutes } from '@/domain/schemas';
+import { useTranslate } from '@/i18n/useTranslate';
 import type { ChartSegment } from '@/ui/Bars';
 import { COLORS } from '@/ui/theme';
 
@@ -40,7 +39,7 @@ export function getDaySegments(
 
 /** Returns the accessible name of a day's chart. */
 export function useDayDescription(title: string, items: readonly ActivityMinutes[]): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const getAppearance = useGetAppearance();
   const parts = sumByActivity(items).map(

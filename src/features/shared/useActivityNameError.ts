@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type ActivityChoice, getNameError } from '@/domain/activities';
 import { removeById } from '@/domain/records';
 import { MAX_ACTIVITY_NAME_LENGTH } from '@/domain/schemas';
 import { formatActivityName } from '@/i18n/activityName';
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { useCollection } from './services';
 
 /** Returns the message for an invalid activity name, else `null`. */
 export function useActivityNameError(name: string, editedActivityId = ''): string | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // The activities at opening: after a save, the closing form must not report its own name.
   const [activities] = useState(useCollection('activities'));
   const otherNames = removeById(activities, editedActivityId).map((activity) =>

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { toIsoDate } from '@/domain/dates';
+import { useTranslate } from '@/i18n/useTranslate';
 import { type Backup, importBackup, InvalidDataError, readBackupFile } from '@/store/backup';
 
 import { useServices } from './services';
@@ -10,7 +9,7 @@ import type { RunWithProgress } from './useProgressTask';
 
 /** Returns the function that picks, validates, confirms and imports a backup. */
 export function useBackupImport(runWithProgress: RunWithProgress): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, store, lockStore, toastStore } = useServices();
   const { showDialog, requestConfirmation } = useDialogs();
   const { formatDate, formatNumber } = useFormatters();

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { DAY_TYPES, type DayType } from '@/domain/schemas';
+import { useTranslate } from '@/i18n/useTranslate';
 
 /** Returns the function that gives text such as "8 h weekday · 9 h weekend". It omits a value of 0. */
 export function useDayMinutesText(formatValue: (minutes: number) => string) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (getMinutes: (dayType: DayType) => number): string =>
     DAY_TYPES.filter((dayType) => getMinutes(dayType) !== 0)
       .map((dayType) => t(`durationOn.${dayType}`, { duration: formatValue(getMinutes(dayType)) }))

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { DialogOptions } from '@/device/dialogs';
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { useServices } from './services';
 
@@ -16,7 +15,7 @@ interface ConfirmOptions {
  * and an answer that is given while the app is locked cancels it.
  */
 export function useDialogs() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, lockStore } = useServices();
 
   async function showDialog<ActionId extends string>(

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { useServices } from './services';
 
 export function useOpenSystemSettings(): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, toastStore } = useServices();
   return () =>
     device.application

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DayOverflowError } from '@/domain/errors';
+import { useTranslate } from '@/i18n/useTranslate';
 import type { Action } from '@/store/actions';
 import type { CommitResult } from '@/store/appStore';
 
@@ -17,7 +17,7 @@ export interface RunOptions {
 export type RunAction = (action: Action, options?: RunOptions) => Promise<boolean>;
 
 export function useRunAction(): RunAction {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, store, toastStore } = useServices();
 
   function reportCommit(commit: CommitResult, { message, canUndo }: RunOptions): void {

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import type { TextFile } from '@/device/files';
+import { useTranslate } from '@/i18n/useTranslate';
 
 import { useServices } from './services';
 
 /** Returns the function that opens the share sheet. It reports no success, which the system hides. */
 export function useShareFile(): (pendingFile: Promise<TextFile>) => Promise<boolean> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device, toastStore } = useServices();
   return (pendingFile) =>
     pendingFile

@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+
+import { useTranslate } from '@/i18n/useTranslate';
 
 import type { Action } from '@/store/actions';
 
@@ -20,7 +21,7 @@ interface SubmitOptions extends RunOptions {
  * route stays open with its input. Closing it with typed text asks first.
  */
 export function useSubmitAction({ hasTypedText = false } = {}) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const closeRoute = useCloseRoute();
   const runAction = useRunAction();

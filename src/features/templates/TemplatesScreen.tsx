@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SCHEDULES } from '@/domain/schemas';
 import type { TemplateId } from '@/domain/templates';
@@ -9,6 +8,7 @@ import { StackHeader } from '@/features/shared/StackHeader';
 import { TemplateGrid } from '@/features/shared/TemplateGrid';
 import { useDialogs } from '@/features/shared/useDialogs';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -16,7 +16,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 
 export function TemplatesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const params = useLocalSearchParams<{ schedule?: string }>();
   const [schedule, setSchedule] = useState(parseDayKey(params).schedule);
   const [templateId, setTemplateId] = useState<TemplateId | null>(null);

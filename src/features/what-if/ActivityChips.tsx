@@ -1,5 +1,6 @@
 import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { Chip, ChipScroller } from '@/ui/Chip';
+import { useDeferredItems } from '@/ui/deferredRendering';
 
 interface ActivityChipsProps {
   activityIds: readonly string[];
@@ -9,9 +10,10 @@ interface ActivityChipsProps {
 
 export function ActivityChips({ activityIds, selectedId, onSelect }: ActivityChipsProps) {
   const getAppearance = useGetAppearance();
+  const visibleIds = useDeferredItems(activityIds);
   return (
     <ChipScroller>
-      {activityIds.map((activityId) => {
+      {visibleIds.map((activityId) => {
         const { name, color } = getAppearance(activityId);
         return (
           <Chip

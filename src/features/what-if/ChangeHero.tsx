@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WEEKS_PER_YEAR } from '@/domain/dates';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { SPACING } from '@/ui/theme';
 import { useIsCompact } from '@/ui/useIsCompact';
 
@@ -18,7 +18,7 @@ interface ChangeHeroProps {
 
 /** The effect of a change on the free time of a week and of a year. */
 export function ChangeHero({ weeklyFreeMinutesBefore, weeklyFreeMinutesAfter }: ChangeHeroProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isCompact = useIsCompact();
   const { formatWeeklyAmount, formatWeeklyDelta, formatWeeklyFree } = useFormatters();
   const freedMinutes = weeklyFreeMinutesAfter - weeklyFreeMinutesBefore;

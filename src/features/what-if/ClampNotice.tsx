@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import type { DayPreview } from '@/domain/scenarios';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { Notice } from '@/ui/Notice';
 
 /** Explains each day on which the applied change differs from the requested one. */
 export function ClampNotice({ days }: { days: readonly DayPreview[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDuration } = useFormatters();
   const messages = days.flatMap(({ dayType, clampReason, minutesBefore, minutesAfter }) =>
     clampReason

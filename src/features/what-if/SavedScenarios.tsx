@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 
 import { previewScenario } from '@/domain/scenarios';
 import type { Scenario } from '@/domain/schemas';
 import { ActivityRow } from '@/features/shared/ActivityRow';
 import { useCollection, useData } from '@/features/shared/services';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { useTranslate } from '@/i18n/useTranslate';
 import { SectionHeader } from '@/ui/Card';
 import { ListCard } from '@/ui/List';
 import { Pill } from '@/ui/Pill';
@@ -14,7 +14,7 @@ import { Pill } from '@/ui/Pill';
 import { useDescribeChange } from './useDescribeChange';
 
 export function ScenarioResultPill({ scenario }: { scenario: Scenario }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatWeeklyDelta } = useFormatters();
   const { freedMinutes } = previewScenario(useData(), scenario);
   if (scenario.appliedAt) return <Pill icon={Check} label={t('whatIf.isApplied')} />;
@@ -24,7 +24,7 @@ export function ScenarioResultPill({ scenario }: { scenario: Scenario }) {
 }
 
 export function SavedScenarios() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scenarios = useCollection('scenarios');
   const describeChange = useDescribeChange();
   if (scenarios.length === 0) return null;

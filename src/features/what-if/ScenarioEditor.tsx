@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DELTA_STEP_MINUTES } from '@/domain/delta';
 import { type DayPreview, findPendingScenario, previewScenario } from '@/domain/scenarios';
@@ -12,6 +11,7 @@ import { StepperValue } from '@/features/shared/StepperValue';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
 import { useStepperLabels } from '@/features/shared/useStepperLabels';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -30,7 +30,7 @@ interface ScenarioEditorProps {
 
 /** The controls and the result. The draft is local state, so a step writes nothing. */
 export function ScenarioEditor({ activityId, activityChips }: ScenarioEditorProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDailyDelta, formatDuration } = useFormatters();
   const data = useData();
   const activityName = useGetAppearance()(activityId).name;

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getNameError } from '@/domain/activities';
 import { previewScenario } from '@/domain/scenarios';
@@ -12,6 +11,7 @@ import { Sheet } from '@/features/shared/Sheet';
 import { SheetActions } from '@/features/shared/SheetActions';
 import { useOpenedRecord } from '@/features/shared/useOpenedRecord';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { TextField } from '@/ui/TextField';
 
@@ -20,7 +20,7 @@ import { ScenarioResultPill } from './SavedScenarios';
 import { useDescribeChange } from './useDescribeChange';
 
 function ScenarioForm({ scenario }: { scenario: Scenario }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const describeChange = useDescribeChange();
   const preview = previewScenario(useData(), scenario);
   const [savedName] = useState(scenario.name);

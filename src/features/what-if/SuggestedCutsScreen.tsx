@@ -1,6 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { previewDayDeltas } from '@/domain/delta';
 import {
@@ -22,6 +21,7 @@ import { StackHeader } from '@/features/shared/StackHeader';
 import { useDayMinutesText } from '@/features/shared/useDayMinutesText';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
+import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -32,7 +32,7 @@ import { SelectionRow } from '@/ui/SelectionRows';
 import { Text } from '@/ui/Text';
 
 function GoalNotice({ planBefore, planAfter }: { planBefore: Plan; planAfter: Plan }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatHours } = useFormatters();
   const progress = getGoalProgress(planAfter);
   if (!progress) return null;
@@ -62,7 +62,7 @@ function CutRow({
   isOn: boolean;
   onToggle: () => void;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDailyDelta, formatWeeklyDelta } = useFormatters();
   const { name } = useGetAppearance()(cut.activityId);
   const getDayMinutesText = useDayMinutesText(formatDailyDelta);
@@ -85,7 +85,7 @@ function CutRow({
 }
 
 export function SuggestedCutsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // The data at opening: after applying, the closing screen must not show a second round of cuts.
   const [data] = useState(useData());
   const [skippedIds, setSkippedIds] = useState<string[]>([]);

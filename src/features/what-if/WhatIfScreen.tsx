@@ -1,13 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getPlan, isPlanEmpty } from '@/domain/plan';
 import { sortByCutPriority, suggestCuts } from '@/domain/suggestedCuts';
 import { CalloutCard } from '@/features/shared/CalloutCard';
 import { PlanEmptyState } from '@/features/shared/PlanEmptyState';
 import { useData } from '@/features/shared/services';
+import { useTranslate } from '@/i18n/useTranslate';
 import { TabHeader } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 
@@ -15,8 +15,10 @@ import { ActivityChips } from './ActivityChips';
 import { SavedScenarios } from './SavedScenarios';
 import { ScenarioEditor } from './ScenarioEditor';
 
+type LinkParams = { activityId?: string };
+
 function SuggestedCutsCard() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const cutCount = suggestCuts(useData()).length;
   if (cutCount === 0) return null;
   return (
@@ -31,7 +33,8 @@ function SuggestedCutsCard() {
 /** Returns the activity IDs in the order of the chips, and the selection. */
 function useActivitySelection() {
   const data = useData();
-  const { activityId: linkedId } = useLocalSearchParams<{ activityId?: string }>();
+  const navigation = useNavigation<{ setParams: (params: LinkParams) => void }>();
+  const { activityId: linkedId } = useLocalSearchParams<LinkParams>();
   const [{ firstId, selectedId }, setSelection] = useState({ firstId: '', selectedId: '' });
 
   // A link selects its activity once, and moves its chip to the visible start of the row.
@@ -39,8 +42,8 @@ function useActivitySelection() {
     setSelection({ firstId: linkedId, selectedId: linkedId });
   }
   useEffect(() => {
-    if (linkedId) router.setParams({ activityId: undefined });
-  }, [linkedId]);
+    if (linkedId) navigation.setParams({ activityId: undefined });
+  }, [navigation, linkedId]);
 
   const activityIds = sortByCutPriority(data.activities, getPlan(data))
     .map((activity) => activity.id)
@@ -53,7 +56,7 @@ function useActivitySelection() {
 }
 
 export function WhatIfScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasPlan = !isPlanEmpty(getPlan(useData()));
   const { selectedId, ...chipProps } = useActivitySelection();
   return (
