@@ -6,8 +6,14 @@ import type { KeyValueStorage } from '@/device/storage';
 export function createBrowserStorage() {
   const storage = {
     isWriteFailing: false,
-    getItem: async (key: string) => (await get<string>(key)) ?? null,
+    /** An operation on a matching key never completes, which holds a loading or progress state. */
+    stalledKeyPattern: null as RegExp | null,
+    async getItem(key: string) {
+      await stallIfMatching(key);
+      return (await get<string>(key)) ?? null;
+    },
     async setItem(key: string, value: string) {
+      await stallIfMatching(key);
       if (storage.isWriteFailing) throw new Error(`Failed to write key "${key}"`);
       await set(key, value);
     },
@@ -15,5 +21,10 @@ export function createBrowserStorage() {
     getAllKeys: () => keys<string>(),
     removeAllItems: () => clear(),
   };
+
+  function stallIfMatching(key: string): Promise<void> {
+    return storage.stalledKeyPattern?.test(key) ? new Promise(() => {}) : Promise.resolve();
+  }
+
   return storage satisfies KeyValueStorage;
 }

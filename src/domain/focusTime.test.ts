@@ -11,7 +11,7 @@ import {
   getSessionParts,
   getTargetTime,
   getTimeAtElapsed,
-  isProbablyForgotten,
+  exceedsExpectedDuration,
 } from './focusTime';
 
 const TOMORROW = '2027-01-07';
@@ -87,7 +87,7 @@ test.each([
   );
 });
 
-describe('isProbablyForgotten', () => {
+describe('exceedsExpectedDuration', () => {
   test.each([
     ['exactly 60 minutes past the target', false, 25, '11:25:00'],
     ['more than 60 minutes past the target', true, 25, '11:25:01'],
@@ -97,11 +97,11 @@ describe('isProbablyForgotten', () => {
   ])('for a session %s is %s', (_description, expected, targetMinutes, clockTime) => {
     const session = buildSession({ targetMinutes });
 
-    expect(isProbablyForgotten(session, getLocalTime(clockTime))).toBe(expected);
+    expect(exceedsExpectedDuration(session, getLocalTime(clockTime))).toBe(expected);
   });
 
   test('ignores paused time', () => {
-    expect(isProbablyForgotten(pausedSession, getLocalTime('23:00'))).toBe(false);
+    expect(exceedsExpectedDuration(pausedSession, getLocalTime('23:00'))).toBe(false);
   });
 });
 

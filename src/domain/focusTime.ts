@@ -66,7 +66,7 @@ export function getTimeAtElapsed(session: FocusSession, minutes: number, now: nu
 }
 
 /** Returns whether the session is so long that the user probably forgot to stop it. */
-export function isProbablyForgotten(session: FocusSession, now: number): boolean {
+export function exceedsExpectedDuration(session: FocusSession, now: number): boolean {
   const elapsedMs = getElapsedMs(session, now);
   const targetMs = (session.targetMinutes ?? Infinity) * MS_PER_MINUTE;
   return elapsedMs > MAX_PLAUSIBLE_DURATION_MS || elapsedMs - targetMs > MAX_OVERRUN_MS;

@@ -3,7 +3,7 @@ import { getTargetTime } from '@/domain/focusTime';
 import type { AppStore } from '@/store/appStore';
 
 /** A timer that fires later than this was suspended with the app, and the moment has passed. */
-const MAX_LATENESS_MS = 5000;
+const MAX_TIMER_DELAY_MS = 5000;
 
 /** Plays haptic feedback when the running session reaches its target, on whichever screen. */
 export function watchFocusTarget(store: AppStore, { clock, haptics }: Device): () => void {
@@ -15,7 +15,7 @@ export function watchFocusTarget(store: AppStore, { clock, haptics }: Device): (
     const targetTime = focusSession && getTargetTime(focusSession);
     if (targetTime === null || targetTime <= clock.getTime()) return;
     timeoutId = setTimeout(() => {
-      if (clock.getTime() - targetTime < MAX_LATENESS_MS) haptics.play('success');
+      if (clock.getTime() - targetTime < MAX_TIMER_DELAY_MS) haptics.play('success');
     }, targetTime - clock.getTime());
   });
   return () => {

@@ -5,7 +5,8 @@ import {
   getMinuteOfDay,
   type IsoDate,
   MINUTES_PER_HOUR,
-  toLocalDate,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
 } from '@/domain/dates';
 import { findLanguage, type Language } from '@/domain/languages';
 import { roundWeeklyHours } from '@/domain/plan';
@@ -14,8 +15,7 @@ import { LANGUAGE_INFO } from './languageInfo';
 
 const MINUS_SIGN = '−';
 
-/** A Monday without a clock change in any time zone. */
-const REFERENCE_DATE = { year: 2001, monthIndex: 0, day: 1 };
+const REFERENCE_MONDAY_TIME = Date.UTC(2001, 0, 1);
 
 const DATE_STYLES = {
   /** 13 Jan */
@@ -38,6 +38,11 @@ function getSign(value: number): string {
   return value < 0 ? MINUS_SIGN : '+';
 }
 
+/** Joins `parts` so that a line can break at a separator only. */
+export function joinUnbreakable(parts: readonly string[], separator: string): string {
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(separator);
+}
+
 export function formatTimer(elapsedMs: number): string {
   const totalSeconds = Math.floor(elapsedMs / 1000);
   const hours = Math.floor(totalSeconds / 3600);
@@ -54,13 +59,15 @@ export function createFormatters(t: TFunction, language: Language, preferences: 
   const uses24HourClock = preferences.uses24HourClock ?? !/^en-(US|CA|AU|IN)/.test(languageTag);
   const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
 
-  // Constructing a `DateTimeFormat` is slow, so each is created on first use and kept.
+  // Constructing a `DateTimeFormat` is slow, so each is created on first use and kept. It
+  // formats in UTC, because Hermes's `Date` and `Intl` disagree about the past offsets of some zones.
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
-  function formatWithOptions(value: Date, options: Intl.DateTimeFormatOptions): string {
+  function formatUtcTime(time: number, options: Intl.DateTimeFormatOptions): string {
     const key = JSON.stringify(options);
-    const dateFormat = dateFormats.get(key) ?? new Intl.DateTimeFormat(languageTag, options);
+    const dateFormat =
+      dateFormats.get(key) ?? new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
     dateFormats.set(key, dateFormat);
-    return dateFormat.format(value);
+    return dateFormat.format(time);
   }
 
   const formatNumber = (value: number) => numberFormat.format(value);
@@ -81,8 +88,7 @@ export function createFormatters(t: TFunction, language: Language, preferences: 
   }
 
   function formatMinuteOfDay(minuteOfDay: number): string {
-    const { year, monthIndex, day } = REFERENCE_DATE;
-    return formatWithOptions(new Date(year, monthIndex, day, 0, minuteOfDay), {
+    return formatUtcTime(REFERENCE_MONDAY_TIME + minuteOfDay * MS_PER_MINUTE, {
       hour: 'numeric',
       minute: '2-digit',
       hourCycle: uses24HourClock ? 'h23' : 'h12',
@@ -90,7 +96,7 @@ export function createFormatters(t: TFunction, language: Language, preferences: 
   }
 
   function formatDate(date: IsoDate, style: keyof typeof DATE_STYLES): string {
-    return formatWithOptions(toLocalDate(date), DATE_STYLES[style]);
+    return formatUtcTime(Date.parse(date), DATE_STYLES[style]);
   }
 
   return {
@@ -114,10 +120,12 @@ export function createFormatters(t: TFunction, language: Language, preferences: 
     formatDateRange: ({ from, to }: DateRange) =>
       `${formatDate(from, 'dayMonth')} – ${formatDate(to, 'dayMonth')}`,
     formatWeekday: (isoWeekday: number, width: 'narrow' | 'short' | 'long') => {
-      const { year, monthIndex, day } = REFERENCE_DATE;
-      return formatWithOptions(new Date(year, monthIndex, day + isoWeekday - 1), {
-        weekday: width,
-      });
+      return formatUtcTime(
+        REFERENCE_MONDAY_TIME + (isoWeekday - 1) * MINUTES_PER_DAY * MS_PER_MINUTE,
+        {
+          weekday: width,
+        },
+      );
     },
   };
 }

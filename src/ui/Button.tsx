@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
+import { useIsCompact } from './layoutMode';
 import { Text } from './Text';
 import { type ColorName, RADII, SIZES, SPACING, useColors, useControlColor } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -31,6 +32,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { background, foreground } = VARIANTS[variant];
   const color = props.disabled ? 'textMuted' : foreground;
   const backgroundColor = background
@@ -41,12 +43,13 @@ export function Button({
     <Touchable
       style={[
         styles.button,
+        background === null && styles.plainButton,
         { backgroundColor, minHeight: isRegular ? SIZES.button : SIZES.target },
         style,
       ]}
       {...props}
     >
-      {icon && <Icon icon={icon} color={color} size={18} />}
+      {icon && !isCompact && <Icon icon={icon} color={color} size={18} />}
       <Text variant={isRegular ? 'heading' : 'bodyStrong'} color={color} align="center">
         {label}
       </Text>
@@ -105,6 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
   },
+  plainButton: { paddingHorizontal: SPACING.xs },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
   disabled: { opacity: 0.4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 15,
     borderRadius: RADII.full,
   },
-  stretched: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  stretched: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { SPACING, useColors } from './theme';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from './layoutMode';
 
 const HOUR_MARK_COUNT = 12;
 
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
     paddingHorizontal: SPACING.xl,
   },
-  actions: { minWidth: '80%', maxWidth: '100%' },
+  actions: { alignSelf: 'stretch', marginTop: SPACING.xs },
 });

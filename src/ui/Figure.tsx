@@ -4,13 +4,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { DURATIONS_MS } from './motion';
 import { Text } from './Text';
 import type { ColorName } from './theme';
-import { TYPOGRAPHY } from './typography';
-import { useIsCompact } from './useIsCompact';
+import { useTypography } from './typography';
 
 const UNIT_SCALE = 0.43;
 const MAX_SHORT_LENGTH = 8;
 const LONG_TEXT_SCALE = 0.75;
-const COMPACT_SCALE = 0.8;
 
 interface FigureProps {
   /** Numbers with their units, such as "31.5 h" or "+1 h 40 min". */
@@ -22,7 +20,7 @@ interface FigureProps {
 
 /** A large figure that settles into place when it changes. The display variant has smaller units. */
 export function Figure({ text, variant = 'display', color, scale = 1 }: FigureProps) {
-  const isCompact = useIsCompact();
+  const typography = useTypography();
   const progress = useSharedValue(1);
   const previousText = useRef(text);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -41,11 +39,7 @@ export function Figure({ text, variant = 'display', color, scale = 1 }: FigurePr
   const parts = variant === 'display' ? text.split(/(\s[^\d\s]+\s?)/) : [text];
   const isLong = variant === 'display' && text.length > MAX_SHORT_LENGTH;
   // The line height stays the same, so that the controls below never move with the value.
-  const fontSize =
-    TYPOGRAPHY[variant].fontSize *
-    scale *
-    (isLong ? LONG_TEXT_SCALE : 1) *
-    (isCompact ? COMPACT_SCALE : 1);
+  const fontSize = typography[variant].fontSize * scale * (isLong ? LONG_TEXT_SCALE : 1);
   const unitStyle = { fontSize: fontSize * UNIT_SCALE, letterSpacing: 0 };
   return (
     <Animated.View style={[{ flexShrink: 1 }, animatedStyle]}>

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { SIZES, SPACING } from './theme';
-import { useIsCompact } from './useIsCompact';
 
 /** The header of a tab: a large title, and icon buttons as `children`. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
-  const isCompact = useIsCompact();
   return (
     <Row gap="sm" style={styles.header}>
       <Text
-        variant={isCompact ? 'figure' : 'title'}
+        variant="title"
         role="heading"
         numberOfLines={1}
         adjustsFontSizeToFit

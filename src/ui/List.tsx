@@ -42,6 +42,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Shows below the subtitle. */
+  detail?: ReactNode;
   leading?: ReactNode;
   value?: string;
   /** Shows `value` as a figure rather than as a secondary detail. */
@@ -55,6 +57,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  detail,
   leading,
   value,
   isValueStrong,
@@ -76,6 +79,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {detail}
       </Column>
       {value && (
         <Text
@@ -95,7 +99,12 @@ export function ListRow({
       )}
     </>
   );
-  if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!props.onPress)
+    return (
+      <View accessible style={[styles.row, style]}>
+        {content}
+      </View>
+    );
   return (
     <Touchable style={[styles.row, style]} {...props}>
       {content}

@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { RADII, SPACING, useColors } from './theme';
 import { type Tone, TONES } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = { neutral: Info, accent: CircleCheck, warning: Info, danger: CircleAlert };
 
@@ -16,10 +16,7 @@ export function Notice({ message, tone = 'neutral' }: { message: string; tone?: 
   const colors = useColors();
   const { background, foreground } = TONES[tone];
   const isError = tone === 'danger';
-
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(message);
-  }, [isError, message]);
+  useAnnouncement(isError ? message : null);
 
   return (
     <Row

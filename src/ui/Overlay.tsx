@@ -16,8 +16,13 @@ export function Overlay({ children }: { children: ReactNode }) {
 
 function ignoreBackPress(): void {}
 
+interface BlockingOverlayProps {
+  onBackPress?: () => void;
+  children: ReactNode;
+}
+
 /** Shows `children` above everything, and blocks touches, screen readers and Android's Back. */
-export function BlockingOverlay({ children }: { children: ReactNode }) {
+export function BlockingOverlay({ onBackPress = ignoreBackPress, children }: BlockingOverlayProps) {
   // iOS cannot present a `Modal` from the root view while a sheet is open.
   if (Platform.OS === 'ios') {
     return (
@@ -27,12 +32,7 @@ export function BlockingOverlay({ children }: { children: ReactNode }) {
     );
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={ignoreBackPress}
-    >
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onBackPress}>
       {children}
     </Modal>
   );

@@ -53,12 +53,17 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderRadius: RADII.card },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.target, paddingVertical: SPACING.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: SIZES.target, paddingVertical: SPACING.xs },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 6,
     borderRadius: RADII.card - SPACING.xs,
   },
 });

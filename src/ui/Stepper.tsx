@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useIsCompact } from './layoutMode';
+
 import { Row } from './Stack';
 import { StepButton } from './StepButton';
 import { SIZES } from './theme';
@@ -34,7 +36,7 @@ export function Stepper({
   onChange,
   children,
 }: StepperProps) {
-  const size = isSmall ? SIZES.target : LARGE_BUTTON_SIZE;
+  const size = useIsCompact() || isSmall ? SIZES.target : LARGE_BUTTON_SIZE;
 
   /** Moves to the next multiple of `step` in `direction`. */
   function changeValue(direction: -1 | 1) {

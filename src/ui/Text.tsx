@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 
 import { type ColorName, useColors } from './theme';
-import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from './typography';
+import { MAX_FONT_SCALES, type TextVariant, useTypography } from './typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,11 +15,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const colors = useColors();
+  const typography = useTypography();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        TYPOGRAPHY[variant],
+        typography[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },
         style,
       ]}

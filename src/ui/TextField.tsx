@@ -5,6 +5,7 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { ColorSchemeContext, RADII, SPACING, useColors, useControlColor } from './theme';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from './typography';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -18,6 +19,7 @@ export function TextField({ label, error, isNumeric, ...props }: TextFieldProps)
   const controlColor = useControlColor();
   const colorScheme = use(ColorSchemeContext);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const restingBorderColor = isFocused ? colors.accent : controlColor;
   const variant = isNumeric ? 'figure' : 'heading';
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];

@@ -6,6 +6,7 @@ import { DURATIONS_MS, useEasedValue } from './motion';
 import { Text } from './Text';
 import { SIZES, SPACING, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ToastProps {
   message: string;
@@ -15,6 +16,7 @@ interface ToastProps {
 
 export function Toast({ message, icon, action }: ToastProps) {
   const colors = useColors();
+  useAnnouncement(message);
   const progress = useEasedValue(1, { initialValue: 0, durationMs: DURATIONS_MS.short });
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

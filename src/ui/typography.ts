@@ -1,7 +1,10 @@
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import { use } from 'react';
 import type { TextStyle } from 'react-native';
+
+import { LayoutModeContext } from './layoutMode';
 
 export const FONT_ASSETS = {
   PlusJakartaSans_500Medium,
@@ -26,6 +29,20 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+const NARROW_WINDOW_TYPOGRAPHY: typeof TYPOGRAPHY = {
+  ...TYPOGRAPHY,
+  display: { ...TYPOGRAPHY.display, fontSize: 45, lineHeight: 54 },
+  title: { ...TYPOGRAPHY.title, fontSize: 24, lineHeight: 30 },
+  figure: { ...TYPOGRAPHY.figure, fontSize: 19, lineHeight: 24 },
+  heading: { ...TYPOGRAPHY.heading, fontSize: 15, lineHeight: 20 },
+  body: { ...TYPOGRAPHY.body, fontSize: 14, lineHeight: 20 },
+  bodyStrong: { ...TYPOGRAPHY.bodyStrong, fontSize: 14, lineHeight: 19 },
+};
+
+export function useTypography(): typeof TYPOGRAPHY {
+  return use(LayoutModeContext) === 'narrowWindow' ? NARROW_WINDOW_TYPOGRAPHY : TYPOGRAPHY;
+}
 
 /** Running text scales to 200 %. Text that is already large scales less, as the system's does. */
 export const MAX_FONT_SCALES: Record<TextVariant, number> = {

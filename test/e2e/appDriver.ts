@@ -35,6 +35,7 @@ export function createAppDriver(page: Page, language = 'en') {
   }
 
   async function findControl(role: Role, name: string | RegExp) {
+    await page.getByRole(role, { name }).first().waitFor();
     const layer = await getTopLayer();
     const exactMatches = layer.getByRole(role, { name, exact: true });
     return (
@@ -63,7 +64,8 @@ export function createAppDriver(page: Page, language = 'en') {
       await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible({
         timeout: 30_000,
       });
-      await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+      if (!fixture.includes('stalled-log'))
+        await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
     },
 
     /** Enters a duration in the first duration field that is not being typed in yet. */

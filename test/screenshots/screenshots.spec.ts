@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { createAppDriver } from '../e2e/appDriver';
-import { openScene, SCENES } from '../e2e/scenes';
+import { CRASH_SCENE, openScene, SCENES } from '../e2e/scenes';
 
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
@@ -42,7 +42,7 @@ for (const { language, colorScheme, viewport, insets } of VARIANTS) {
       contextOptions: { reducedMotion: 'reduce' },
     });
 
-    for (const [sceneName, scene] of Object.entries(SCENES)) {
+    for (const [sceneName, scene] of Object.entries({ ...SCENES, crash: CRASH_SCENE })) {
       test(sceneName, async ({ page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

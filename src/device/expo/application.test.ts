@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
@@ -6,6 +7,7 @@ import { createExpoApplication } from './application';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -53,4 +55,10 @@ test('reloads the JavaScript runtime', async () => {
   await createExpoApplication().reload();
 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('clears the initial URL for the reload, so that no earlier link opens again', async () => {
+  await createExpoApplication().reload();
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
 });

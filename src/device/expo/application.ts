@@ -1,5 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState, type AppStateStatus, Linking, Platform } from 'react-native';
 
@@ -26,6 +27,10 @@ export function createExpoApplication(): Application {
     },
     hideSplashScreen: () => SplashScreen.hide(),
     openSystemSettings: () => Linking.openSettings(),
-    reload: () => reloadAppAsync(),
+    reload() {
+      // iOS keeps the last opened URL as the initial one, which the restarted app would open again.
+      clearInitialURL();
+      return reloadAppAsync();
+    },
   };
 }

@@ -14,13 +14,13 @@ import { useFormatters } from '@/features/shared/useFormatters';
 import { useTranslate } from '@/i18n/useTranslate';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { useIsCompact } from '@/ui/layoutMode';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Screen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { COLORS, RADII } from '@/ui/theme';
+import { COLORS, RADII, SPACING } from '@/ui/theme';
 
-const BADGE_SIZE = 76;
 const RING_WIDTH = 6;
 
 const APPEARANCES = {
@@ -38,6 +38,7 @@ function Badge({
 }) {
   const t = useTranslate();
   const { formatDate } = useFormatters();
+  const size = useIsCompact() ? 64 : 76;
   const { icon, color } = APPEARANCES[kind];
   const name = t(`achievements.badge.${kind}`, { count: threshold });
   const detail = unlockedAt
@@ -56,7 +57,7 @@ function Badge({
       style={styles.badge}
     >
       {unlockedAt ? (
-        <View style={[styles.medal, { backgroundColor: `${color}B8` }]}>
+        <View style={[styles.medal, { width: size, height: size, backgroundColor: `${color}B8` }]}>
           <View style={[styles.medalCenter, { backgroundColor: color }]}>
             <Icon icon={icon} color="onActivity" size={32} />
           </View>
@@ -64,7 +65,7 @@ function Badge({
       ) : (
         <ProgressRing
           fraction={progress / threshold}
-          size={BADGE_SIZE}
+          size={size}
           strokeWidth={RING_WIDTH}
           color={color}
         >
@@ -94,7 +95,7 @@ export function AchievementsScreen() {
           <Text variant="heading" role="heading">
             {t(`achievements.kind.${kind}`)}
           </Text>
-          <Row align="flex-start">
+          <Row align="flex-start" style={styles.badges}>
             {data.achievements
               .filter((badge) => badge.kind === kind)
               .map((badge) => (
@@ -108,8 +109,9 @@ export function AchievementsScreen() {
 }
 
 const styles = StyleSheet.create({
-  badge: { width: '33.3%' },
-  medal: { width: BADGE_SIZE, height: BADGE_SIZE, padding: RING_WIDTH, borderRadius: RADII.full },
+  badges: { marginHorizontal: -SPACING.md },
+  badge: { width: '33.3%', paddingHorizontal: 2 },
+  medal: { padding: RING_WIDTH, borderRadius: RADII.full },
   medalCenter: {
     flex: 1,
     alignItems: 'center',

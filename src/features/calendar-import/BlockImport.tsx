@@ -42,7 +42,7 @@ export function BlockImportButton({ busyTime }: { busyTime: BusyTime | null }) {
 
   async function importBlocks() {
     if (!busyTime) return;
-    const answer = canDeductFromWork(data, busyTime)
+    const actionId = canDeductFromWork(data, busyTime)
       ? await showDialog({
           title: t('calendar.workTitle'),
           message: t('calendar.workMessage'),
@@ -52,10 +52,10 @@ export function BlockImportButton({ busyTime }: { busyTime: BusyTime | null }) {
           ],
         })
       : 'extra';
-    if (answer === null) return;
+    if (actionId === null) return;
     const action = actions.importCalendarBlocks({
       busyTime,
-      isPartOfWork: answer === 'partOfWork',
+      isPartOfWork: actionId === 'partOfWork',
     });
     await submitAction(action, { message: t('whatIf.appliedToast'), canUndo: true });
   }

@@ -5,6 +5,7 @@ import { ActivityRow } from '@/features/shared/ActivityRow';
 import { openActivity } from '@/features/shared/navigation';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useTranslate } from '@/i18n/useTranslate';
+import { useIsCompact } from '@/ui/layoutMode';
 import { ListCard } from '@/ui/List';
 import { Pill } from '@/ui/Pill';
 import { Column } from '@/ui/Stack';
@@ -15,6 +16,7 @@ function DifferenceRow({ difference }: { difference: ActivityDifference }) {
     difference;
   const t = useTranslate();
   const { formatDailyDelta, formatDuration, formatWeeklyDelta } = useFormatters();
+  const isCompact = useIsCompact();
   const rowProps = { activityId, onPress: () => openActivity(activityId) };
   if (dailyDeltaMinutes === 0) {
     return (
@@ -26,7 +28,7 @@ function DifferenceRow({ difference }: { difference: ActivityDifference }) {
     );
   }
   const change = (
-    <Column align="flex-end" style={styles.change}>
+    <Column style={isCompact ? styles.stackedChange : styles.change}>
       <Pill
         tone={dailyDeltaMinutes < 0 ? 'accent' : 'neutral'}
         label={t('common.perDay', { duration: formatDailyDelta(dailyDeltaMinutes) })}
@@ -40,7 +42,7 @@ function DifferenceRow({ difference }: { difference: ActivityDifference }) {
     <ActivityRow
       {...rowProps}
       subtitle={`${formatDuration(currentMinutes)} → ${formatDuration(idealMinutes)}`}
-      trailing={change}
+      {...(isCompact ? { detail: change } : { trailing: change })}
     />
   );
 }
@@ -56,4 +58,7 @@ export function DifferenceList({ differences }: { differences: readonly Activity
   );
 }
 
-const styles = StyleSheet.create({ change: { gap: 2, maxWidth: '46%' } });
+const styles = StyleSheet.create({
+  change: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  stackedChange: { alignItems: 'flex-start', gap: 2, marginTop: 4 },
+});

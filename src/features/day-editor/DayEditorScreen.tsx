@@ -12,12 +12,11 @@ import { DaySummaryCard } from '@/features/shared/DaySummaryCard';
 import { useCollection } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
-import { useWeekendDaysText } from '@/features/shared/WeekdayChips';
+import { WeekendDaysCard } from '@/features/shared/WeekendDaysCard';
 import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { ListCard, ListRow } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Column, Row } from '@/ui/Stack';
@@ -49,20 +48,6 @@ function EmptyDay({ day }: { day: DayKey }) {
         onPress={() => router.push({ pathname: '/templates', params: { schedule: day.schedule } })}
       />
     </EmptyState>
-  );
-}
-
-function WeekendDaysCard() {
-  const t = useTranslate();
-  return (
-    <ListCard>
-      <ListRow
-        hasChevron
-        title={t('weekendDays.title')}
-        value={useWeekendDaysText()}
-        onPress={() => router.push('/weekend-days')}
-      />
-    </ListCard>
   );
 }
 

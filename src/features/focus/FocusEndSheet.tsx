@@ -1,13 +1,20 @@
 import { useState } from 'react';
 
-import { getMinuteOfDay, MS_PER_MINUTE, shiftDate, toIsoDate, toLocalDate } from '@/domain/dates';
+import {
+  getIsoWeekday,
+  getMinuteOfDay,
+  MS_PER_MINUTE,
+  shiftDate,
+  toIsoDate,
+  toLocalDate,
+} from '@/domain/dates';
 import { getElapsedMs, getSessionParts, getTimeAtElapsed } from '@/domain/focusTime';
-import { sumMinutes } from '@/domain/plan';
+import { getActivityMinutes, getDayType, getPlan, sumMinutes } from '@/domain/plan';
 import type { FocusSession } from '@/domain/schemas';
 import { DurationField } from '@/features/shared/DurationField';
 import { MissingRecordSheet } from '@/features/shared/MissingRecordSheet';
 import { openLog } from '@/features/shared/navigation';
-import { useCollection, useServices } from '@/features/shared/services';
+import { useCollection, useData, useServices } from '@/features/shared/services';
 import { Sheet } from '@/features/shared/Sheet';
 import { TimeField } from '@/features/shared/TimeField';
 import { useFormatters } from '@/features/shared/useFormatters';
@@ -34,8 +41,11 @@ function EndTimeForm({ session }: { session: FocusSession }) {
   const [now] = useState(() => clock.getTime());
   const startTime = Date.parse(session.startedAt);
   const totalMinutes = Math.round(getElapsedMs(session, now) / MS_PER_MINUTE);
+  const plan = getPlan(useData());
+  const dayType = getDayType(getIsoWeekday(toIsoDate(startTime)), plan.weekendDays);
+  const plannedMinutes = getActivityMinutes(plan[dayType], session.activityId);
   const [minutes, setMinutes] = useState<number | null>(
-    Math.min(totalMinutes, session.targetMinutes ?? DEFAULT_MINUTES),
+    Math.min(totalMinutes, session.targetMinutes ?? (plannedMinutes || DEFAULT_MINUTES)),
   );
   const endTime = getTimeAtElapsed(session, minutes ?? 0, now);
 
@@ -45,10 +55,11 @@ function EndTimeForm({ session }: { session: FocusSession }) {
   }
 
   function stopSession(loggedMinutes: number, stopTime: number) {
+    const endDate = toIsoDate(stopTime);
     const message = t('focus.logged', { duration: formatDuration(loggedMinutes) });
     return submitAction(actions.stopFocus({ endTime: stopTime }), {
       message,
-      onCommit: () => openLog(),
+      onCommit: () => openLog(endDate === toIsoDate(now) ? undefined : endDate),
     });
   }
 

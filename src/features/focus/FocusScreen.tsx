@@ -8,7 +8,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getSessionParts, isPaused, isProbablyForgotten } from '@/domain/focusTime';
+import { getSessionParts, isPaused, exceedsExpectedDuration } from '@/domain/focusTime';
 import { sumMinutes } from '@/domain/plan';
 import type { FocusSession } from '@/domain/schemas';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
@@ -40,7 +40,7 @@ function FocusControls({ session }: { session: FocusSession }) {
 
   async function stopSession() {
     const now = clock.getTime();
-    if (isProbablyForgotten(session, now)) return router.push('/focus-end');
+    if (exceedsExpectedDuration(session, now)) return router.push('/focus-end');
     const minutes = sumMinutes(getSessionParts(session, now));
     const message =
       minutes > 0 ? t('focus.logged', { duration: formatDuration(minutes) }) : t('focus.tooShort');
@@ -128,8 +128,8 @@ export function FocusScreen() {
 
   const hasEnded = session === null;
   useEffect(() => {
-    if (hasEnded) openLog();
-  }, [hasEnded]);
+    if (hasEnded && isFocused) openLog();
+  }, [hasEnded, isFocused]);
 
   return (
     <ColorSchemeContext value="dark">

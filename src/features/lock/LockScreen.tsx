@@ -1,6 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/features/shared/Logo';
@@ -20,7 +20,7 @@ function LockPrompt() {
   const t = useTranslate();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { device, lockStore, toastStore } = useServices();
+  const { lockStore, toastStore } = useServices();
   const isActive = useLockState((state) => state.appStatus === 'active');
   const authenticate = useAuthenticate();
   const runAction = useRunAction();
@@ -28,16 +28,13 @@ function LockPrompt() {
   const [hasFailed, setHasFailed] = useState(false);
 
   async function requestUnlock() {
-    const method = await device.authentication.getMethod().catch(() => null);
-    if (method === 'none') {
-      await runAction(actions.updateSettings({ biometricLock: false }));
-      toastStore.showToast({ kind: 'info', message: t('lock.noPasscode') });
-      lockStore.unlock();
-      return;
-    }
     const result = await authenticate();
     setHasFailed(result === 'failed');
-    if (result === 'success') lockStore.unlock();
+    if (result === 'unavailable') {
+      await runAction(actions.updateSettings({ biometricLock: false }));
+      toastStore.showToast({ kind: 'info', message: t('lock.noPasscode') });
+    }
+    if (result === 'success' || result === 'unavailable') lockStore.unlock();
   }
 
   // Only the first prompt is automatic: closing a prompt makes the app active again.
@@ -78,7 +75,7 @@ export function LockScreen() {
   const isLocked = useLockState((state) => state.isLocked);
   if (!isLocked) return null;
   return (
-    <BlockingOverlay>
+    <BlockingOverlay onBackPress={() => BackHandler.exitApp()}>
       <LockPrompt />
     </BlockingOverlay>
   );

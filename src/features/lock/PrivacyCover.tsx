@@ -8,7 +8,7 @@ import { Overlay } from '@/ui/Overlay';
 import { ColorSchemeContext, useColors } from '@/ui/theme';
 
 /** A blur alone leaves large figures legible, and Android's is merely translucent. */
-const VEIL_OPACITY = 0.94;
+const SCRIM_OPACITY = 0.94;
 
 /**
  * Covers the app while it is not active. With only the lock enabled it covers the app in the
@@ -31,7 +31,7 @@ export function PrivacyCover() {
         <View
           style={[
             StyleSheet.absoluteFill,
-            { backgroundColor: colors.background, opacity: VEIL_OPACITY },
+            { backgroundColor: colors.background, opacity: SCRIM_OPACITY },
           ]}
         />
         <Logo size={96} />

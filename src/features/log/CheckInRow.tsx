@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { CheckInDraftItem } from '@/domain/checkIns';
 import { MINUTES_PER_DAY } from '@/domain/dates';
 import { DELTA_STEP_MINUTES } from '@/domain/delta';
 import { useDescribeChoice } from '@/features/shared/activityOptions';
+import { DurationField } from '@/features/shared/DurationField';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useStepperLabels } from '@/features/shared/useStepperLabels';
 import { useTranslate } from '@/i18n/useTranslate';
@@ -11,15 +13,20 @@ import { Dot } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Stack';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
-import { SPACING } from '@/ui/theme';
+import { SIZES, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+/** While `isInvalid`, the typed text is no valid duration and `minutes` holds the last valid one. */
+export type CheckInFormItem = CheckInDraftItem & { isInvalid?: boolean };
 
 interface CheckInRowProps {
-  item: CheckInDraftItem;
-  onChange: (item: CheckInDraftItem, minutes: number) => void;
+  item: CheckInFormItem;
+  onChange: (item: CheckInFormItem, minutes: number | null) => void;
 }
 
 export function CheckInRow({ item, onChange }: CheckInRowProps) {
-  const { activity, minutes, plannedMinutes, loggedMinutes } = item;
+  const { activity, minutes, plannedMinutes, loggedMinutes, isInvalid } = item;
+  const [isTyping, setIsTyping] = useState(false);
   const t = useTranslate();
   const { formatDuration } = useFormatters();
   const { name, color } = useDescribeChoice()(activity);
@@ -42,25 +49,42 @@ export function CheckInRow({ item, onChange }: CheckInRowProps) {
           </Text>
         </Column>
       </Row>
-      <Stepper
-        {...stepperLabels}
-        isSmall
-        value={minutes}
-        min={loggedMinutes}
-        max={MINUTES_PER_DAY}
-        step={DELTA_STEP_MINUTES}
-        formatValue={formatDuration}
-        onChange={(nextMinutes) => onChange(item, nextMinutes)}
-      >
-        <Text
-          variant="bodyStrong"
-          align="center"
-          color={minutes > plannedMinutes ? 'warning' : 'text'}
-          style={styles.value}
+      {isTyping ? (
+        <View style={styles.field}>
+          <DurationField
+            isInitiallyTyping
+            label={name}
+            minutes={isInvalid ? null : minutes}
+            min={loggedMinutes}
+            onChange={(nextMinutes) => onChange(item, nextMinutes)}
+          />
+        </View>
+      ) : (
+        <Stepper
+          {...stepperLabels}
+          isSmall
+          value={minutes}
+          min={loggedMinutes}
+          max={MINUTES_PER_DAY}
+          step={DELTA_STEP_MINUTES}
+          formatValue={formatDuration}
+          onChange={(nextMinutes) => onChange(item, nextMinutes)}
         >
-          {formatDuration(minutes)}
-        </Text>
-      </Stepper>
+          <Touchable
+            aria-label={`${name}: ${formatDuration(minutes)}. ${t('common.tapToType')}`}
+            style={styles.value}
+            onPress={() => setIsTyping(true)}
+          >
+            <Text
+              variant="bodyStrong"
+              align="center"
+              color={minutes > plannedMinutes ? 'warning' : 'text'}
+            >
+              {formatDuration(minutes)}
+            </Text>
+          </Touchable>
+        </Stepper>
+      )}
     </Row>
   );
 }
@@ -68,5 +92,6 @@ export function CheckInRow({ item, onChange }: CheckInRowProps) {
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingVertical: 6 },
   name: { flexGrow: 1, flexBasis: 130 },
-  value: { minWidth: 80 },
+  value: { justifyContent: 'center', minWidth: 80, minHeight: SIZES.target },
+  field: { width: '100%' },
 });

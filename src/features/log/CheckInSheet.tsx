@@ -2,11 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import type { ActivityChoice } from '@/domain/activities';
-import {
-  type CheckInDraftItem,
-  createCheckInDraft,
-  getCheckInFreeMinutes,
-} from '@/domain/checkIns';
+import { createCheckInDraft, getCheckInFreeMinutes } from '@/domain/checkIns';
 import { type DayReport, isConfirmed } from '@/domain/dayReport';
 import { sumBy } from '@/domain/numbers';
 import { getChoiceKey } from '@/features/shared/activityOptions';
@@ -26,7 +22,7 @@ import { List } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Column } from '@/ui/Stack';
 
-import { CheckInRow } from './CheckInRow';
+import { type CheckInFormItem, CheckInRow } from './CheckInRow';
 import { DaySheet } from './DaySheet';
 
 const UNPLANNED_MINUTES = 30;
@@ -68,7 +64,7 @@ function CheckInForm({ report }: { report: DayReport }) {
   const t = useTranslate();
   const { formatDate, formatDuration } = useFormatters();
   const isFuture = date > useToday();
-  const [items, setItems] = useState(() => createCheckInDraft(report));
+  const [items, setItems] = useState<CheckInFormItem[]>(() => createCheckInDraft(report));
   const [isAdding, setIsAdding] = useState(false);
   const submitAction = useSubmitAction({
     hasTypedText: items.some((item) => getTypedName(item.activity) !== ''),
@@ -77,10 +73,12 @@ function CheckInForm({ report }: { report: DayReport }) {
   const isLogTooLong = sumBy(items, (item) => item.loggedMinutes) > dayLengthMinutes;
   const sheetText = { title: t('checkIn.title'), subtitle: formatDate(date, 'long') };
 
-  function changeMinutes(changedItem: CheckInDraftItem, minutes: number) {
+  function changeMinutes(changedItem: CheckInFormItem, minutes: number | null) {
     setItems((previous) =>
       previous.map((item) =>
-        item.activity === changedItem.activity ? { ...item, minutes } : item,
+        item.activity === changedItem.activity
+          ? { ...item, minutes: minutes ?? item.minutes, isInvalid: minutes === null }
+          : item,
       ),
     );
   }
@@ -149,7 +147,7 @@ function CheckInForm({ report }: { report: DayReport }) {
       <SheetActions
         saveLabel={t(isConfirmed(report) ? 'common.save' : 'checkIn.confirm')}
         deleteLabel={t('checkIn.clear')}
-        onSave={freeMinutes >= 0 ? saveCheckIn : null}
+        onSave={freeMinutes >= 0 && !items.some((item) => item.isInvalid) ? saveCheckIn : null}
         onDelete={isConfirmed(report) ? clearCheckIn : undefined}
       />
     </Sheet>

@@ -27,6 +27,13 @@ function LogMenu({ report }: { report: DayReport }) {
     date,
     dayType: otherDayType === regularDayType ? null : otherDayType,
   } as const;
+  const showCheckIn = () => router.replace({ pathname: '/check-in', params: { date } });
+  // A confirmed date keeps its minutes, which probably came from the plan of the other day type.
+  const switchDayType = () =>
+    submitAction(
+      actions.setDayTypeOverride(override),
+      isConfirmed(report) ? { onCommit: showCheckIn } : {},
+    );
   return (
     <Sheet title={formatDate(date, 'long')}>
       <List>
@@ -34,7 +41,7 @@ function LogMenu({ report }: { report: DayReport }) {
           <MenuRow
             icon={ListChecks}
             title={t(isConfirmed(report) ? 'checkIn.edit' : 'checkIn.title')}
-            onPress={() => router.replace({ pathname: '/check-in', params: { date } })}
+            onPress={showCheckIn}
           />
         )}
         <MenuRow
@@ -42,7 +49,7 @@ function LogMenu({ report }: { report: DayReport }) {
           hasChevron={false}
           title={t(`log.switchTo.${otherDayType}`)}
           subtitle={t('log.switchHint')}
-          onPress={() => submitAction(actions.setDayTypeOverride(override))}
+          onPress={switchDayType}
         />
         <MenuRow
           icon={CalendarDays}

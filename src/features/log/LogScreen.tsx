@@ -38,7 +38,7 @@ function DayContent({ date }: { date: IsoDate }) {
         <ConfirmedDayCard report={report} freeMinutes={actualFreeMinutes} />
       )}
       {isEmpty ? <EmptyDay report={report} /> : <PlanActualCard key={date} report={report} />}
-      {entries.length > 0 && <Timeline date={date} entries={entries} />}
+      {entries.length > 0 && <Timeline report={report} />}
     </>
   );
 }

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import type { IsoDate } from '@/domain/dates';
+import { type DayReport, isConfirmed } from '@/domain/dayReport';
 import { getIntervalMinutes } from '@/domain/intervals';
-import type { LogEntry } from '@/domain/schemas';
 import { buildTimeline, type TimelineItem } from '@/domain/timeline';
 import { ActivityRow } from '@/features/shared/ActivityRow';
 import { useFormatters } from '@/features/shared/useFormatters';
@@ -58,10 +58,15 @@ function TimelineRow({ date, item }: { date: IsoDate; item: TimelineItem }) {
   );
 }
 
-export function Timeline({ date, entries }: { date: IsoDate; entries: readonly LogEntry[] }) {
+/** On a confirmed date the time between the entries is accounted for, so it shows no gaps. */
+export function Timeline({ report }: { report: DayReport }) {
+  const { date, entries } = report;
+  const items = buildTimeline(entries).filter(
+    (item) => item.entry !== null || !isConfirmed(report),
+  );
   return (
     <ListCard>
-      {buildTimeline(entries).map((item) => (
+      {items.map((item) => (
         <TimelineRow key={item.entry?.id ?? item.startTime} date={date} item={item} />
       ))}
     </ListCard>

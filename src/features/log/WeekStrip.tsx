@@ -106,12 +106,11 @@ export function WeekStrip({ week, selectedDate, confirmedDates, onSelect }: Week
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: SPACING.xs },
+  strip: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: SPACING.xs },
   day: { flex: 1, maxWidth: 48, alignItems: 'center', paddingVertical: 9, borderRadius: 20 },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: -3,
+    bottom: -11,
     width: 19,
     height: 19,
     alignItems: 'center',

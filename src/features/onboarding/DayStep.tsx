@@ -9,6 +9,7 @@ import { AddBlockButton, BlockList } from '@/features/shared/BlockList';
 import { DaySummaryCard } from '@/features/shared/DaySummaryCard';
 import { useCollection } from '@/features/shared/services';
 import { useBlockOptions } from '@/features/shared/useBlockOptions';
+import { WeekendDaysCard } from '@/features/shared/WeekendDaysCard';
 import { useTranslate } from '@/i18n/useTranslate';
 import { Button, ButtonRow } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
@@ -60,7 +61,16 @@ function DayStep({ dayType, nextPath }: { dayType: DayType; nextPath: string }) 
   );
   return (
     <Screen hasOwnScroll header={<StepHeader step={dayType} />} footer={footer}>
-      <BlockList day={day} header={header} footer={<Suggestions day={day} />} />
+      <BlockList
+        day={day}
+        header={header}
+        footer={
+          <Column gap="md">
+            <Suggestions day={day} />
+            {dayType === 'weekend' && <WeekendDaysCard />}
+          </Column>
+        }
+      />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { actions } from '@/store/actions';
 import { Button } from '@/ui/Button';
 import { Card, HeroCard } from '@/ui/Card';
 import { Figure } from '@/ui/Figure';
+import { useIsCompact } from '@/ui/layoutMode';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
@@ -19,6 +20,7 @@ export function GoalStep() {
   const t = useTranslate();
   const { formatWeeklyFree } = useFormatters();
   const plan = getPlan(useData());
+  const isCompact = useIsCompact();
   const suggestedHours = useSuggestedGoalHours();
   const [draft, updateDraft] = useOnboardingDraft();
   const runAction = useRunExclusiveAction();
@@ -46,7 +48,7 @@ export function GoalStep() {
   return (
     <Screen header={<StepHeader step="goal" />} footer={footer}>
       <StepTitle title={t('onboarding.goalTitle')} subtitle={t('onboarding.goalMessage')} />
-      {!isPlanEmpty(plan) && (
+      {!isPlanEmpty(plan) && !isCompact && (
         <HeroCard accessible style={{ gap: 0 }}>
           <Text variant="bodyStrong" color="onHeroMuted">
             {t('overview.freePerWeek')}

@@ -16,7 +16,7 @@ import { Chip, ChipGroup } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
-import { useIsCompact } from '@/ui/useIsCompact';
+import { useIsCompact } from '@/ui/layoutMode';
 
 import { StepTitle } from './StepHeader';
 

@@ -6,7 +6,6 @@ import { BarHeader } from '@/ui/Header';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { RADII, SPACING, useColors } from '@/ui/theme';
-import { useIsCompact } from '@/ui/useIsCompact';
 
 const STEPS = ['language', 'template', 'sleep', 'weekday', 'weekend', 'goal'] as const;
 
@@ -37,10 +36,9 @@ export function StepHeader({ step }: { step: (typeof STEPS)[number] }) {
 }
 
 export function StepTitle({ title, subtitle }: { title: string; subtitle: string }) {
-  const isCompact = useIsCompact();
   return (
     <Column style={styles.title}>
-      <Text variant={isCompact ? 'figure' : 'title'} role="heading">
+      <Text variant="title" role="heading">
         {title}
       </Text>
       <Text color="textMuted">{subtitle}</Text>

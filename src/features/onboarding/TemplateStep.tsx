@@ -5,6 +5,7 @@ import { useCollection } from '@/features/shared/services';
 import { TemplateGrid } from '@/features/shared/TemplateGrid';
 import { useDialogs } from '@/features/shared/useDialogs';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
+import { WeekendDaysCard } from '@/features/shared/WeekendDaysCard';
 import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, ButtonRow } from '@/ui/Button';
@@ -53,6 +54,7 @@ export function TemplateStep() {
 
   const footer = (
     <>
+      {selectedTemplateId === 'shiftWork' && <WeekendDaysCard />}
       {hasBlocks && !selectedTemplateId ? (
         <Button label={t('common.continue')} onPress={openSleepStep} />
       ) : (

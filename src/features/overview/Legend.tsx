@@ -10,8 +10,9 @@ import {
 } from '@/domain/plan';
 import { useGetAppearance } from '@/features/shared/activityAppearance';
 import { openActivity } from '@/features/shared/navigation';
-import { useDayMinutesText } from '@/features/shared/useDayMinutesText';
+import { useDayMinutesTexts } from '@/features/shared/useDayMinutesTexts';
 import { useFormatters } from '@/features/shared/useFormatters';
+import { joinUnbreakable } from '@/i18n/formatters';
 import { useTranslate } from '@/i18n/useTranslate';
 import { SectionHeader } from '@/ui/Card';
 import { Dot } from '@/ui/Icon';
@@ -27,10 +28,10 @@ interface LegendRowProps {
   name: string;
   color: string;
   weekText: string;
-  daysText: string;
+  dayTexts: readonly string[];
 }
 
-function LegendRow({ activityId, name, color, weekText, daysText }: LegendRowProps) {
+function LegendRow({ activityId, name, color, weekText, dayTexts }: LegendRowProps) {
   const textColor = activityId === null ? 'accent' : 'text';
   const content = (
     <>
@@ -45,7 +46,7 @@ function LegendRow({ activityId, name, color, weekText, daysText }: LegendRowPro
           </Text>
         </Row>
         <Text variant="caption" color="textMuted">
-          {daysText}
+          {joinUnbreakable(dayTexts, ' · ')}
         </Text>
       </Column>
     </>
@@ -68,7 +69,7 @@ export function Legend({ plan }: { plan: Plan }) {
   const colors = useColors();
   const { formatDuration, formatWeeklyFree } = useFormatters();
   const getAppearance = useGetAppearance();
-  const getDayMinutesText = useDayMinutesText(formatDuration);
+  const getDayMinutesTexts = useDayMinutesTexts(formatDuration);
   return (
     <>
       <SectionHeader
@@ -85,7 +86,7 @@ export function Legend({ plan }: { plan: Plan }) {
               name={name}
               color={color}
               weekText={formatDuration(minutes)}
-              daysText={getDayMinutesText((dayType) =>
+              dayTexts={getDayMinutesTexts((dayType) =>
                 getActivityMinutes(plan[dayType], activityId),
               )}
             />
@@ -96,7 +97,7 @@ export function Legend({ plan }: { plan: Plan }) {
           name={t('common.freeTime')}
           color={colors.freeTime}
           weekText={formatWeeklyFree(getWeeklyFreeMinutes(plan))}
-          daysText={getDayMinutesText((dayType) => getFreeMinutes(plan[dayType]))}
+          dayTexts={getDayMinutesTexts((dayType) => getFreeMinutes(plan[dayType]))}
         />
       </ListCard>
     </>

@@ -20,7 +20,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { SIZES, SPACING, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { useIsCompact } from '@/ui/useIsCompact';
+import { useIsCompact } from '@/ui/layoutMode';
 
 /** The bar of the freest day fills this fraction of its track. */
 const MAX_BAR_FRACTION = 0.8;

@@ -2,6 +2,8 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useHideSplashScreen } from '@/features/shared/useHideSplashScreen';
+
 import { useTranslate } from '@/i18n/useTranslate';
 
 import { Button } from '@/ui/Button';
@@ -12,6 +14,7 @@ import { SPACING, useColors } from '@/ui/theme';
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const t = useTranslate();
   const colors = useColors();
+  useHideSplashScreen();
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}

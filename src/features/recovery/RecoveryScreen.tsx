@@ -2,7 +2,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 
 import { ProgressOverlay } from '@/features/shared/ProgressOverlay';
 import { useAppState, useServices } from '@/features/shared/services';
-import { useAuthenticate } from '@/features/shared/useAuthenticate';
+import { useAuthorize } from '@/features/shared/useAuthenticate';
 import { useBackupImport } from '@/features/shared/useBackupImport';
 import { useProgressTask } from '@/features/shared/useProgressTask';
 import { useShareFile } from '@/features/shared/useShareFile';
@@ -20,7 +20,7 @@ export function RecoveryScreen() {
   const [progress, runWithProgress] = useProgressTask();
   const importBackup = useBackupImport(runWithProgress);
   const shareFile = useShareFile();
-  const authenticate = useAuthenticate();
+  const authorize = useAuthorize();
 
   async function retryLaunch() {
     await store.launch();
@@ -30,9 +30,7 @@ export function RecoveryScreen() {
 
   // The unreadable settings may have the lock enabled, so the export must not bypass it.
   async function exportRawData() {
-    const method = await device.authentication.getMethod().catch(() => null);
-    if (method === 'none' || (await authenticate()) === 'success')
-      await shareFile(createRawDataFile(device));
+    if (await authorize()) await shareFile(createRawDataFile(device));
   }
 
   return (

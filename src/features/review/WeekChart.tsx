@@ -11,7 +11,7 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { RADII, SPACING, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { useIsCompact } from '@/ui/useIsCompact';
+import { useIsCompact } from '@/ui/layoutMode';
 
 const PLOT_HEIGHT = 136;
 const SCALE_HEADROOM = 1.08;

@@ -17,6 +17,7 @@ import { TranslateContext } from '@/i18n/useTranslate';
 import { createAppStore } from '@/store/appStore';
 import { createLockStore } from '@/store/lockStore';
 import { HapticsContext } from '@/ui/haptics';
+import { LayoutModeContext, useWindowLayoutMode } from '@/ui/layoutMode';
 import { FooterTopContext } from '@/ui/Screen';
 import { ColorSchemeContext } from '@/ui/theme';
 import { FONT_ASSETS } from '@/ui/typography';
@@ -76,21 +77,18 @@ function LanguageProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Keeps the splash screen until the data and the fonts are loaded. */
+/** Renders nothing, behind the splash screen, until the data and the fonts are loaded. */
 function LaunchGate({ children }: { children: ReactNode }) {
-  const { application } = useServices().device;
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isDataLoading = useAppState((state) => state.status === 'loading');
   const isLaunched = !isDataLoading && (areFontsLoaded || fontError !== null);
-  useEffect(() => {
-    if (isLaunched) application.hideSplashScreen();
-  }, [application, isLaunched]);
   return isLaunched && <LanguageProvider>{children}</LanguageProvider>;
 }
 
 export function AppProviders({ device, children }: { device: Device; children: ReactNode }) {
   const [services] = useState(() => createServices(device));
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const layoutMode = useWindowLayoutMode();
   useEffect(() => startServices(services), [services]);
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -99,7 +97,9 @@ export function AppProviders({ device, children }: { device: Device; children: R
           <ColorSchemeContext value={colorScheme}>
             <HapticsContext value={device.haptics.play}>
               <FooterTopContext value={services.toastStore.setFooterTop}>
-                <LaunchGate>{children}</LaunchGate>
+                <LayoutModeContext value={layoutMode}>
+                  <LaunchGate>{children}</LaunchGate>
+                </LayoutModeContext>
               </FooterTopContext>
             </HapticsContext>
           </ColorSchemeContext>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { LockableView } from '@/features/shared/LockableView';
 import { useAppState, useServices } from '@/features/shared/services';
+import { useHideSplashScreen } from '@/features/shared/useHideSplashScreen';
 import { ColorSchemeContext, useColors } from '@/ui/theme';
 
 const SCREEN_NAMES = [
@@ -26,7 +27,6 @@ const SHEET_NAMES = [
   'activity-form',
   'day-menu',
   'copy-day',
-  'weekend-days',
   'scenario',
   'entry',
   'log-menu',
@@ -41,7 +41,12 @@ const SHEET_NAMES = [
 function useNotificationLinks(isEnabled: boolean): void {
   const { notifications } = useServices().device;
   useEffect(() => {
-    if (isEnabled) return notifications.subscribeToTaps((path) => router.navigate(path));
+    if (!isEnabled) return;
+    return notifications.subscribeToTaps((path) => {
+      // iOS would present the route as a modal above an open sheet.
+      if (router.canDismiss()) router.dismissAll();
+      router.navigate(path);
+    });
   }, [notifications, isEnabled]);
 }
 
@@ -52,6 +57,7 @@ export function RootStack() {
   const isReady = useAppState((state) => state.status === 'ready');
   const isOnboarded = useAppState((state) => state.data.settings.onboardingDone);
   useNotificationLinks(isReady && isOnboarded);
+  useHideSplashScreen();
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -67,7 +73,11 @@ export function RootStack() {
             {SCREEN_NAMES.map((name) => (
               <Stack.Screen key={name} name={name} />
             ))}
-            <Stack.Screen name="focus" options={{ animation: 'slide_from_bottom' }} />
+            <Stack.Screen
+              dangerouslySingular
+              name="focus"
+              options={{ animation: 'slide_from_bottom' }}
+            />
             {SHEET_NAMES.map((name) => (
               <Stack.Screen key={name} name={name} options={sheetOptions} />
             ))}
@@ -80,6 +90,7 @@ export function RootStack() {
           </Stack.Protected>
           <Stack.Protected guard={isReady}>
             <Stack.Screen name="block" options={sheetOptions} />
+            <Stack.Screen name="weekend-days" options={sheetOptions} />
           </Stack.Protected>
         </Stack>
       </LockableView>

@@ -3,7 +3,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Clock from 'lucide-react-native/icons/clock';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '@/i18n/useTranslate';
 
@@ -20,6 +20,12 @@ export const TABS = [
   { name: 'log', labelKey: 'tabs.log', icon: Clock },
 ] as const;
 
+// iOS has no trait for a tab. VoiceOver reads a button inside a tab bar as one.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useTranslate();
   const colors = useColors();
@@ -31,14 +37,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     paddingBottom: Math.max(insets.bottom, SPACING.xs),
   };
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View accessibilityRole={ROLES.bar} style={[styles.bar, barStyle]}>
       {TABS.map(({ name, labelKey, icon }) => {
         const isSelected = name === selectedName;
         const color = isSelected ? 'accent' : 'textMuted';
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={ROLES.tab}
             aria-selected={isSelected}
             style={styles.tab}
             onPress={() => {

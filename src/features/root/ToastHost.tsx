@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -30,13 +30,12 @@ function TimedToast({ toast }: { toast: ToastItem }) {
   const needsAttention = undoableCommit !== undefined || kind === 'error' || kind === 'info';
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(
       () => toastStore.dismissToast(id),
       needsAttention ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [toastStore, id, message, needsAttention]);
+  }, [toastStore, id, needsAttention]);
 
   if (isSuperseded) return null;
   const action = undoableCommit && {
@@ -51,11 +50,9 @@ export function ToastHost() {
   const { toasts, footerTop } = useStore(useServices().toastStore);
   const isLocked = useLockState((state) => state.isLocked);
   const insets = useSafeAreaInsets();
-  const latestToast = toasts.at(-1);
-  if (!latestToast || isLocked) return null;
-  // A new key attaches the iOS overlay again, above any sheet that has opened since.
+  if (toasts.length === 0 || isLocked) return null;
   return (
-    <Overlay key={latestToast.id}>
+    <Overlay>
       <View style={[styles.stack, { minHeight: footerTop ?? '85%', paddingTop: insets.top }]}>
         {toasts.map((toast) => (
           <TimedToast key={toast.id} toast={toast} />

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { MENU_TILE_SIZE, MenuRow } from '@/features/shared/MenuRow';
 import { ProgressOverlay } from '@/features/shared/ProgressOverlay';
 import { useServices } from '@/features/shared/services';
+import { useAuthorizeLockValue } from '@/features/shared/useAuthenticate';
 import { useBackupImport } from '@/features/shared/useBackupImport';
 import { useDialogs } from '@/features/shared/useDialogs';
 import { useProgressTask } from '@/features/shared/useProgressTask';
@@ -23,11 +24,12 @@ function DeleteAllRow({ exportBackup }: { exportBackup: () => Promise<boolean> }
   const colors = useColors();
   const { device, store, toastStore } = useServices();
   const { showDialog } = useDialogs();
+  const authorizeLockValue = useAuthorizeLockValue();
   const showError = (message: string) => toastStore.showToast({ kind: 'error', message });
 
   /** After an export it asks again, because the share sheet does not report whether the user saved. */
   async function confirmDeletion(): Promise<boolean> {
-    const answer = await showDialog({
+    const actionId = await showDialog({
       title: t('deleteAll.title'),
       message: t('deleteAll.message'),
       actions: [
@@ -35,11 +37,13 @@ function DeleteAllRow({ exportBackup }: { exportBackup: () => Promise<boolean> }
         { id: 'delete', label: t('deleteAll.confirm'), isDestructive: true },
       ],
     });
-    return answer === 'export' ? (await exportBackup()) && confirmDeletion() : answer === 'delete';
+    return actionId === 'export'
+      ? (await exportBackup()) && confirmDeletion()
+      : actionId === 'delete';
   }
 
   async function deleteAllData() {
-    if (!(await confirmDeletion())) return;
+    if (!(await confirmDeletion()) || !(await authorizeLockValue(false))) return;
     await store.deleteAllData().then(
       () => device.files.clearCache().catch(() => showError(t('errors.clearCache'))),
       () => showError(t('errors.write')),

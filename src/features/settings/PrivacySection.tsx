@@ -4,7 +4,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 
 import { MENU_TILE_SIZE } from '@/features/shared/MenuRow';
 import { useCollection, useServices } from '@/features/shared/services';
-import { useAuthenticate } from '@/features/shared/useAuthenticate';
+import { useAuthorize } from '@/features/shared/useAuthenticate';
 import { useDeviceQuery } from '@/features/shared/useDeviceQuery';
 import { useOnForeground } from '@/features/shared/useOnForeground';
 import { useRunAction } from '@/features/shared/useRunAction';
@@ -17,10 +17,10 @@ import { SelectionRow } from '@/ui/SelectionRows';
 
 function LockRow() {
   const t = useTranslate();
-  const { device, toastStore } = useServices();
+  const { device } = useServices();
   const { biometricLock } = useCollection('settings');
   const runAction = useRunAction();
-  const authenticate = useAuthenticate();
+  const authorize = useAuthorize();
   const [result, reloadMethod] = useDeviceQuery(() => device.authentication.getMethod());
   useOnForeground(reloadMethod);
 
@@ -28,12 +28,12 @@ function LockRow() {
   const biometricMethod = method === 'passcode' || method === 'none' ? null : method;
   const isUnavailable = !biometricLock && result.status !== 'loading' && biometricMethod === null;
 
+  const hint =
+    device.application.platform === 'android' ? t('settings.privacyCoverHint.android') : undefined;
+
   async function toggleLock() {
-    // Without a passcode nobody can authenticate, and the lock can only be turned off.
-    const outcome = method === 'none' ? 'success' : await authenticate();
-    if (outcome === 'success')
+    if (await authorize())
       await runAction(actions.updateSettings({ biometricLock: !biometricLock }));
-    if (outcome === 'failed') toastStore.showToast({ kind: 'error', message: t('lock.failed') });
   }
 
   return (
@@ -41,7 +41,7 @@ function LockRow() {
       role="switch"
       leading={<IconTile icon={method === 'faceId' ? ScanFace : Lock} size={MENU_TILE_SIZE} />}
       title={t(`lock.setting.${biometricMethod ?? 'biometrics'}`)}
-      subtitle={isUnavailable ? t('lock.unavailable') : undefined}
+      subtitle={isUnavailable ? t('lock.unavailable') : hint}
       disabled={isUnavailable}
       isChecked={biometricLock}
       onPress={toggleLock}

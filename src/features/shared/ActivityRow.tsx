@@ -1,11 +1,14 @@
 import { IconTile } from '@/ui/Icon';
 import { ListRow, type ListRowProps } from '@/ui/List';
 
-import { useGetAppearance } from './activityAppearance';
+import { type ActivityAppearance, useGetAppearance } from './activityAppearance';
+
+function renderTile({ icon, color }: ActivityAppearance, size?: number) {
+  return <IconTile icon={icon} color="onActivity" backgroundColor={color} size={size} />;
+}
 
 export function ActivityTile({ activityId, size }: { activityId: string; size?: number }) {
-  const { icon, color } = useGetAppearance()(activityId);
-  return <IconTile icon={icon} color="onActivity" backgroundColor={color} size={size} />;
+  return renderTile(useGetAppearance()(activityId), size);
 }
 
 /** A list row with an activity's tile. The default title is the activity's name. */
@@ -13,12 +16,6 @@ export function ActivityRow({
   activityId,
   ...props
 }: { activityId: string } & Partial<ListRowProps>) {
-  const { name, icon, color } = useGetAppearance()(activityId);
-  return (
-    <ListRow
-      title={name}
-      leading={<IconTile icon={icon} color="onActivity" backgroundColor={color} />}
-      {...props}
-    />
-  );
+  const appearance = useGetAppearance()(activityId);
+  return <ListRow title={appearance.name} leading={renderTile(appearance)} {...props} />;
 }

@@ -16,8 +16,11 @@ import { BlockRow } from './BlockRow';
 import { useCollection } from './services';
 import { useRunAction } from './useRunAction';
 
-/** Until the finger has rested this long, the drag gesture leaves scrolling and swipe-back alone. */
-const DRAG_ACTIVATION_MS = 140;
+/**
+ * Activation cancels React Native's touches, so only vertical movement may cause it. Taps, long
+ * presses and swipe-back then work as they do outside the list.
+ */
+const DRAG_ACTIVATION_OFFSET = 10;
 
 interface BlockListProps {
   day: DayKey;
@@ -32,7 +35,10 @@ export function BlockList({ day, header, footer, emptyState }: BlockListProps) {
   const savedBlocks = getDayBlocks(useCollection('planBlocks'), day);
   // The list needs the new order at the drop, before the write has finished.
   const [droppedBlocks, setDroppedBlocks] = useState<PlanBlock[] | null>(null);
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_ACTIVATION_MS), []);
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
+    [],
+  );
   const blocks = droppedBlocks ?? savedBlocks;
 
   async function moveBlock(fromIndex: number, toIndex: number) {

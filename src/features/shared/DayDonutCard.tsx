@@ -7,7 +7,7 @@ import { Card } from '@/ui/Card';
 import { Donut } from '@/ui/Donut';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
-import { useIsCompact } from '@/ui/useIsCompact';
+import { useIsCompact } from '@/ui/layoutMode';
 
 import { getDaySegments, openSegment, useDayDescription } from './daySegments';
 import { DonutCaption } from './DonutCaption';

@@ -20,6 +20,13 @@ interface TypedDuration {
   minuteText: string;
 }
 
+function toTypedDuration(minutes: number): TypedDuration {
+  return {
+    hourText: String(Math.floor(minutes / MINUTES_PER_HOUR)),
+    minuteText: String(minutes % MINUTES_PER_HOUR),
+  };
+}
+
 interface DurationFieldProps {
   label: string;
   /** `null` while the typed text is not a duration from `min` to `max`. */
@@ -28,6 +35,7 @@ interface DurationFieldProps {
   max?: number;
   step?: number;
   presets?: readonly number[];
+  isInitiallyTyping?: boolean;
   onChange: (minutes: number | null) => void;
 }
 
@@ -39,13 +47,14 @@ export function DurationField({
   max = MINUTES_PER_DAY,
   step = 5,
   presets,
+  isInitiallyTyping,
   onChange,
 }: DurationFieldProps) {
   const t = useTranslate();
   const { formatDuration } = useFormatters();
   const stepperLabels = useStepperLabels(label);
-  const [typed, setTyped] = useState<TypedDuration | null>(null);
   const value = minutes ?? min;
+  const [typed, setTyped] = useState(isInitiallyTyping ? toTypedDuration(value) : null);
 
   function selectMinutes(nextMinutes: number) {
     setTyped(null);
@@ -75,6 +84,7 @@ export function DurationField({
           <Row fill gap="sm">
             <TextField
               isNumeric
+              inputAccessoryViewButtonLabel={t('common.ok')}
               autoFocus
               label={t('duration.hours')}
               value={typed.hourText}
@@ -82,6 +92,7 @@ export function DurationField({
             />
             <TextField
               isNumeric
+              inputAccessoryViewButtonLabel={t('common.ok')}
               label={t('duration.minutes')}
               value={typed.minuteText}
               onChangeText={(minuteText) => handleTyping({ ...typed, minuteText })}
@@ -92,12 +103,7 @@ export function DurationField({
             label={label}
             value={formatDuration(value)}
             caption={t('common.tapToType')}
-            onPress={() =>
-              setTyped({
-                hourText: String(Math.floor(value / MINUTES_PER_HOUR)),
-                minuteText: String(value % MINUTES_PER_HOUR),
-              })
-            }
+            onPress={() => setTyped(toTypedDuration(value))}
           />
         )}
       </Stepper>

@@ -78,6 +78,7 @@ export function GoalField({ hours, onChange }: GoalFieldProps) {
         ) : (
           <TextField
             isNumeric
+            inputAccessoryViewButtonLabel={t('common.ok')}
             autoFocus
             label={t('duration.hours')}
             value={typedText}

@@ -8,10 +8,8 @@ import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { DateTimePicker } from './DateTimePicker';
+import { useToday } from './services';
 import { useFormatters } from './useFormatters';
-
-/** A date without a clock change in any time zone, on which every time of day exists. */
-const REFERENCE_DATE = '2001-01-01';
 
 interface TimeFieldProps {
   label: string;
@@ -22,6 +20,8 @@ interface TimeFieldProps {
 
 export function TimeField({ label, detail, minuteOfDay, onChange }: TimeFieldProps) {
   const timeText = useFormatters().formatMinuteOfDay(minuteOfDay);
+  // Every time of day exists on this date, and in this year the picker and `Date` share one offset.
+  const pickerDate = `${useToday().slice(0, 4)}-01-10`;
   const [isPicking, setIsPicking] = useState(false);
   return (
     <Column gap="sm">
@@ -48,7 +48,7 @@ export function TimeField({ label, detail, minuteOfDay, onChange }: TimeFieldPro
       {isPicking && (
         <DateTimePicker
           mode="time"
-          value={toLocalDate(REFERENCE_DATE, minuteOfDay)}
+          value={toLocalDate(pickerDate, minuteOfDay)}
           onChange={(value) => onChange(getMinuteOfDay(value))}
           onClose={() => setIsPicking(false)}
         />

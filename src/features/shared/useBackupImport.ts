@@ -3,6 +3,7 @@ import { useTranslate } from '@/i18n/useTranslate';
 import { type Backup, importBackup, InvalidDataError, readBackupFile } from '@/store/backup';
 
 import { useServices } from './services';
+import { useAuthorizeLockValue } from './useAuthenticate';
 import { useDialogs } from './useDialogs';
 import { useFormatters } from './useFormatters';
 import type { RunWithProgress } from './useProgressTask';
@@ -12,6 +13,7 @@ export function useBackupImport(runWithProgress: RunWithProgress): () => Promise
   const t = useTranslate();
   const { device, store, lockStore, toastStore } = useServices();
   const { showDialog, requestConfirmation } = useDialogs();
+  const authorizeLockValue = useAuthorizeLockValue();
   const { formatDate, formatNumber } = useFormatters();
 
   /** The time in the file picker can exceed the lock's timeout. */
@@ -78,6 +80,7 @@ export function useBackupImport(runWithProgress: RunWithProgress): () => Promise
     const backup = await pickBackup().catch(reportReadFailure);
     await waitUntilUnlocked();
     if (!backup || !(await confirmImport(backup))) return;
+    if (!(await authorizeLockValue(backup.data.settings.biometricLock))) return;
     await commitBackup(backup).catch(() =>
       toastStore.showToast({ kind: 'error', message: t('errors.import') }),
     );

@@ -8,13 +8,17 @@ export function useDeviceQuery<T>(
   read: () => Promise<T>,
   queryKey = '',
 ): [QueryResult<T>, retry: () => void] {
-  const [answer, setAnswer] = useState<{ queryKey: string; result: QueryResult<T> } | null>(null);
+  const [keyedResult, setKeyedResult] = useState<{
+    queryKey: string;
+    result: QueryResult<T>;
+  } | null>(null);
   const [attemptCount, setAttemptCount] = useState(0);
   const readLatest = useEffectEvent(read);
 
   useEffect(() => {
     let isCurrent = true;
-    const publishResult = (result: QueryResult<T>) => isCurrent && setAnswer({ queryKey, result });
+    const publishResult = (result: QueryResult<T>) =>
+      isCurrent && setKeyedResult({ queryKey, result });
     readLatest().then(
       (value) => publishResult({ status: 'success', value }),
       () => publishResult({ status: 'error' }),
@@ -25,6 +29,6 @@ export function useDeviceQuery<T>(
   }, [queryKey, attemptCount]);
 
   const result: QueryResult<T> =
-    answer?.queryKey === queryKey ? answer.result : { status: 'loading' };
+    keyedResult?.queryKey === queryKey ? keyedResult.result : { status: 'loading' };
   return [result, () => setAttemptCount((count) => count + 1)];
 }

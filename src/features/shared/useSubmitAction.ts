@@ -30,10 +30,10 @@ export function useSubmitAction({ hasTypedText = false } = {}) {
 
   usePreventRemove(hasTypedText, async ({ data: { action } }) => {
     // Android reports a swipe only after the sheet is gone, so only its Back button can be stopped.
-    const isAlreadyGone = Platform.OS === 'android' && action.type === 'POP';
+    const isNativelyDismissed = Platform.OS === 'android' && action.type === 'POP';
     const canClose =
       isSubmitted.current ||
-      isAlreadyGone ||
+      isNativelyDismissed ||
       (await requestConfirmation({
         title: t('common.discardTitle'),
         message: t('common.discardMessage'),

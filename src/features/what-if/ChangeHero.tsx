@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useTranslate } from '@/i18n/useTranslate';
 import { SPACING } from '@/ui/theme';
-import { useIsCompact } from '@/ui/useIsCompact';
+import { useIsCompact } from '@/ui/layoutMode';
 
 interface ChangeHeroProps {
   weeklyFreeMinutesBefore: number;

@@ -11,6 +11,7 @@ import { StepperValue } from '@/features/shared/StepperValue';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useRunExclusiveAction } from '@/features/shared/useRunAction';
 import { useStepperLabels } from '@/features/shared/useStepperLabels';
+import { joinUnbreakable } from '@/i18n/formatters';
 import { useTranslate } from '@/i18n/useTranslate';
 import { actions } from '@/store/actions';
 import { Button, ButtonRow } from '@/ui/Button';
@@ -45,7 +46,10 @@ export function ScenarioEditor({ activityId, activityChips }: ScenarioEditorProp
   const isSaved = findPendingScenario(data.scenarios, change) !== undefined;
 
   function describeDay(day: DayPreview): string {
-    const values = `${formatDuration(day.minutesBefore)} → ${formatDuration(day.minutesAfter)}`;
+    const values = joinUnbreakable(
+      [day.minutesBefore, day.minutesAfter].map(formatDuration),
+      '\u00A0→\u00A0',
+    );
     return dayType === 'both'
       ? `${t(`dayType.${day.dayType}`)}: ${values}`
       : t('whatIf.dayChange', { values });

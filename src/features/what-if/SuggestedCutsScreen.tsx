@@ -18,7 +18,7 @@ import { ChangeHero } from './ChangeHero';
 import { openTab } from '@/features/shared/navigation';
 import { useData } from '@/features/shared/services';
 import { StackHeader } from '@/features/shared/StackHeader';
-import { useDayMinutesText } from '@/features/shared/useDayMinutesText';
+import { useDayMinutesTexts } from '@/features/shared/useDayMinutesTexts';
 import { useFormatters } from '@/features/shared/useFormatters';
 import { useSubmitAction } from '@/features/shared/useSubmitAction';
 import { useTranslate } from '@/i18n/useTranslate';
@@ -65,13 +65,13 @@ function CutRow({
   const t = useTranslate();
   const { formatDailyDelta, formatWeeklyDelta } = useFormatters();
   const { name } = useGetAppearance()(cut.activityId);
-  const getDayMinutesText = useDayMinutesText(formatDailyDelta);
+  const getDayMinutesTexts = useDayMinutesTexts(formatDailyDelta);
   const getDelta = (dayType: DayType) =>
     cut.deltas.find((delta) => delta.dayType === dayType)?.deltaMinutes ?? 0;
   const dailyText =
     getDelta('weekday') === getDelta('weekend')
       ? t('common.perDay', { duration: formatDailyDelta(getDelta('weekday')) })
-      : getDayMinutesText(getDelta);
+      : getDayMinutesTexts(getDelta).join('\n');
   return (
     <SelectionRow
       role="switch"

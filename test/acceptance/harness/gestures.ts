@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { getLocalTime } from '@test/factories/records';
@@ -29,7 +29,9 @@ export function toggleCheckbox(name: Name): Promise<void> {
 }
 
 export function selectTab(name: string): Promise<void> {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(
+    within(screen.UNSAFE_getByProps({ accessibilityRole: 'tabbar' })).getByRole('button', { name }),
+  );
 }
 
 export function typeText(label: string, text: string): Promise<void> {

@@ -1,0 +1,147 @@
+import {
+  fillName,
+  openSleepStep,
+  openTemplateStep,
+  openWeekdayStep,
+  openWeekendStep,
+  pressButton,
+  pressContinueAt,
+  pressStepper,
+  repeatStep,
+  runSteps,
+  type Scene,
+  selectOption,
+  toggleSwitch,
+  typeDuration,
+} from './steps';
+
+export const PLAN_SCENES: Record<string, Scene> = {
+  'onboarding-language': { route: '/', fixture: 'first-launch' },
+  'onboarding-template': { route: '/', fixture: 'first-launch', prepare: openTemplateStep },
+  'onboarding-template-selected': {
+    route: '/',
+    fixture: 'first-launch',
+    prepare: runSteps(openTemplateStep, selectOption('templates.name.remoteWork')),
+  },
+  'onboarding-template-shifts': {
+    route: '/',
+    fixture: 'first-launch',
+    prepare: runSteps(openTemplateStep, selectOption('templates.name.shiftWork')),
+  },
+  'onboarding-sleep': { route: '/', fixture: 'first-launch', prepare: openSleepStep },
+  'onboarding-weekday': { route: '/', fixture: 'first-launch', prepare: openWeekdayStep },
+  'onboarding-weekday-blank': {
+    route: '/',
+    fixture: 'first-launch',
+    prepare: runSteps(
+      openTemplateStep,
+      pressButton('onboarding.startBlank'),
+      pressContinueAt('onboarding.sleepTitle'),
+    ),
+  },
+  'onboarding-weekend': { route: '/', fixture: 'first-launch', prepare: openWeekendStep },
+  'onboarding-goal': {
+    route: '/',
+    fixture: 'first-launch',
+    prepare: runSteps(openWeekendStep, pressContinueAt('onboarding.dayTitle.weekend')),
+  },
+
+  overview: { route: '/' },
+  'overview-empty': { route: '/', fixture: 'no-plan' },
+  'overview-no-goal': { route: '/', fixture: 'no-goal,no-ideal' },
+  'overview-goal-met': { route: '/', fixture: 'goal-met,focus-running' },
+  'overview-empty-weekend': { route: '/', fixture: 'no-weekend' },
+  'overview-crowded': { route: '/', fixture: 'crowded' },
+  activity: { route: '/', prepare: pressButton('builtIn.commute') },
+  'activity-unplanned': { route: '/activities', prepare: pressButton('builtIn.study') },
+  'activity-crowded': { route: '/activity?activityId=activity-1', fixture: 'crowded' },
+  'activity-delete': {
+    route: '/',
+    prepare: runSteps(pressButton('builtIn.commute'), pressButton('activity.delete')),
+  },
+  'activity-missing': { route: '/activity?activityId=unknown' },
+  'activity-form': {
+    route: '/',
+    prepare: runSteps(pressButton('builtIn.commute'), pressButton('common.edit')),
+  },
+  'activity-form-duplicate': { route: '/activity-form', prepare: fillName('builtIn.work') },
+  activities: { route: '/activities' },
+  'activities-empty': { route: '/activities', fixture: 'no-plan' },
+
+  'day-editor': { route: '/day-editor' },
+  'day-editor-weekend': { route: '/day-editor?dayType=weekend' },
+  'day-editor-empty': { route: '/day-editor', fixture: 'no-plan' },
+  'day-editor-empty-ideal': { route: '/day-editor?schedule=ideal', fixture: 'no-ideal' },
+  'day-editor-crowded': { route: '/day-editor', fixture: 'crowded' },
+  'day-editor-undo': {
+    route: '/day-editor',
+    prepare: runSteps(pressButton('builtIn.commute'), pressButton('common.delete')),
+  },
+  'day-menu': { route: '/day-editor', prepare: pressButton('common.menu') },
+  'copy-day': {
+    route: '/day-editor',
+    prepare: runSteps(pressButton('common.menu'), pressButton('copyDay.title')),
+  },
+  'block-add': { route: '/day-editor', prepare: pressButton('dayEditor.addActivity') },
+  'block-overflow': {
+    route: '/day-editor',
+    prepare: runSteps(
+      pressButton('dayEditor.addActivity'),
+      selectOption('builtIn.study'),
+      typeDuration(240),
+    ),
+  },
+  'block-new-activity': {
+    route: '/day-editor',
+    prepare: runSteps(pressButton('dayEditor.addActivity'), pressButton('activity.new')),
+  },
+  'block-edit': { route: '/day-editor', prepare: pressButton('builtIn.commute') },
+  'block-crowded': {
+    route: '/day-editor',
+    fixture: 'crowded',
+    prepare: runSteps(pressButton('dayEditor.addActivity'), pressButton('common.more')),
+  },
+  'block-write-failure': {
+    route: '/day-editor',
+    fixture: 'write-failure',
+    prepare: runSteps(pressButton('builtIn.commute'), pressButton('common.save')),
+  },
+  'weekend-days': { route: '/weekend-days' },
+  templates: { route: '/templates', prepare: selectOption('templates.name.student') },
+  'templates-confirm': {
+    route: '/templates',
+    prepare: runSteps(
+      selectOption('templates.name.student'),
+      pressButton('templates.apply.current'),
+    ),
+  },
+
+  compare: { route: '/compare' },
+  'compare-no-ideal': { route: '/compare', fixture: 'no-ideal' },
+  'compare-no-plan': { route: '/compare', fixture: 'no-plan' },
+  'compare-crowded': { route: '/compare', fixture: 'crowded' },
+  'what-if': { route: '/what-if' },
+  'what-if-clamped': {
+    route: '/what-if',
+    prepare: runSteps(
+      selectOption('builtIn.commute'),
+      selectOption('scenarioDayType.both'),
+      repeatStep(pressStepper('decrease', 'whatIf.changePerDay'), 7),
+    ),
+  },
+  'what-if-increase': {
+    route: '/what-if',
+    prepare: repeatStep(pressStepper('increase', 'whatIf.changePerDay'), 10),
+  },
+  'what-if-applied': { route: '/what-if', prepare: pressButton('common.apply') },
+  'what-if-no-plan': { route: '/what-if', fixture: 'no-plan' },
+  'what-if-crowded': { route: '/what-if', fixture: 'crowded' },
+  scenario: { route: '/what-if', prepare: (app) => app.pressButton('Cycle to work') },
+  'suggested-cuts': { route: '/suggested-cuts' },
+  'suggested-cuts-goal-missed': {
+    route: '/suggested-cuts',
+    fixture: 'high-goal',
+    prepare: toggleSwitch('builtIn.commute'),
+  },
+  'suggested-cuts-empty': { route: '/suggested-cuts', fixture: 'no-cuts' },
+};
