@@ -1,7 +1,8 @@
-import { type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { createAppDriver } from '../e2e/appDriver';
 import { CRASH_SCENE, openScene, SCENES } from '../e2e/scenes';
+import { findClippedTexts } from './findClippedTexts';
 
 const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
@@ -49,6 +50,8 @@ for (const { language, colorScheme, viewport, insets } of VARIANTS) {
         await openScene(createAppDriver(page, language), scene);
         await page.waitForTimeout(SETTLE_MS);
         await page.screenshot({ path: `screenshots/${variantName}/${sceneName}.png` });
+        // The names of that fixture are single words that are wider than a row.
+        if (scene.fixture !== 'crowded') expect.soft(await findClippedTexts(page)).toEqual([]);
 
         const hiddenHeight = await getHiddenHeight(page);
         if (hiddenHeight < 24) return;
