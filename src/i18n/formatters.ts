@@ -33,13 +33,18 @@ export interface FormatPreferences {
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
+/** A date or a weekday always stands alone, as a label or a title. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function getSign(value: number): string {
   if (value === 0) return '';
   return value < 0 ? MINUS_SIGN : '+';
 }
 
 /** Joins `parts` so that a line can break at a separator only. */
-export function joinUnbreakable(parts: readonly string[], separator: string): string {
+export function joinUnbreakable(parts: readonly string[], separator = ''): string {
   return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(separator);
 }
 
@@ -67,7 +72,7 @@ export function createFormatters(t: TFunction, language: Language, preferences: 
     const dateFormat =
       dateFormats.get(key) ?? new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
     dateFormats.set(key, dateFormat);
-    return dateFormat.format(time);
+    return capitalizeText(dateFormat.format(time));
   }
 
   const formatNumber = (value: number) => numberFormat.format(value);

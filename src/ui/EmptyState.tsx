@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, isError, children }: EmptySta
   }));
   return (
     <Card style={styles.card}>
-      <Donut segments={segments} size={isCompact ? 88 : 120}>
+      <Donut segments={segments} size={isCompact ? 88 : 106}>
         <Icon icon={icon} color={isError ? 'danger' : 'accent'} size={isCompact ? 30 : 40} />
       </Donut>
       <Column gap="sm">
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.xl,
+
     paddingHorizontal: SPACING.xl,
   },
   actions: { alignSelf: 'stretch', marginTop: SPACING.xs },

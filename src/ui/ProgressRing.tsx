@@ -12,18 +12,10 @@ interface ProgressRingProps {
   size: number;
   strokeWidth: number;
   color: string;
-  trackColor?: string;
   children?: ReactNode;
 }
 
-export function ProgressRing({
-  fraction,
-  size,
-  strokeWidth,
-  color,
-  trackColor,
-  children,
-}: ProgressRingProps) {
+export function ProgressRing({ fraction, size, strokeWidth, color, children }: ProgressRingProps) {
   const colors = useColors();
   const { circumference, circleProps } = getRingGeometry(size, strokeWidth);
   const progress = useEasedValue(Math.min(1, fraction), { initialValue: 0 });
@@ -32,7 +24,7 @@ export function ProgressRing({
   }));
   const circles = (
     <>
-      <Circle {...circleProps} stroke={trackColor ?? colors.surfaceMuted} />
+      <Circle {...circleProps} stroke={colors.surfaceMuted} />
       {fraction > 0 && (
         <AnimatedCircle
           {...circleProps}

@@ -19,11 +19,12 @@ function DifferenceRow({ difference }: { difference: ActivityDifference }) {
   const isCompact = useIsCompact();
   const rowProps = { activityId, onPress: () => openActivity(activityId) };
   if (dailyDeltaMinutes === 0) {
+    const subtitle = formatDuration(currentMinutes);
+    const value = t('compare.unchanged');
     return (
       <ActivityRow
         {...rowProps}
-        subtitle={formatDuration(currentMinutes)}
-        value={t('compare.unchanged')}
+        {...(isCompact ? { subtitle: `${subtitle} · ${value}` } : { subtitle, value })}
       />
     );
   }

@@ -8,7 +8,7 @@ import { useTranslate } from '@/i18n/useTranslate';
 import { Donut } from '@/ui/Donut';
 import { usePlayHaptic } from '@/ui/haptics';
 import { CheckIndicator } from '@/ui/SelectionRows';
-import { Row } from '@/ui/Stack';
+import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { RADII, SPACING, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -19,6 +19,7 @@ import { useData } from './services';
 import { useFormatters } from './useFormatters';
 
 const DONUT_SIZE = 106;
+const WIDE_CARD_DONUT_SIZE = 44;
 
 /** Returns the data that applying a template to a blank plan gives, with temporary IDs. */
 function useTemplatePreview(templateId: TemplateId) {
@@ -46,14 +47,17 @@ function TemplateCard({ templateId, isSelected, onPress }: TemplateCardProps) {
   const plan = getPlan(preview);
   const name = t(`templates.name.${templateId}`);
   const hours = formatWeeklyFree(getWeeklyFreeMinutes(plan));
+  const freeText = t('common.freePerWeek', { hours });
+  // The fifth template has a row to itself.
+  const isWide = templateId === TEMPLATE_IDS.at(-1);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${name}, ${t('common.freePerWeek', { hours })}`}
+      aria-label={`${name}, ${freeText}`}
       style={[
         styles.card,
-        templateId === TEMPLATE_IDS.at(-1) && styles.wideCard,
+        isWide && styles.wideCard,
         {
           backgroundColor: colors.surface,
           borderColor: isSelected ? colors.accent : colors.surface,
@@ -61,14 +65,24 @@ function TemplateCard({ templateId, isSelected, onPress }: TemplateCardProps) {
       ]}
       onPress={onPress}
     >
-      <Donut segments={getDaySegments(plan.weekday, preview.activities)} size={DONUT_SIZE}>
-        <DonutCaption isSmall value={hours} caption={t('templates.freePerWeek')} />
+      <Donut
+        segments={getDaySegments(plan.weekday, preview.activities)}
+        size={isWide ? WIDE_CARD_DONUT_SIZE : DONUT_SIZE}
+      >
+        {!isWide && <DonutCaption isSmall value={hours} caption={t('templates.freePerWeek')} />}
       </Donut>
-      <Text variant="bodyStrong" align="center">
-        {name}
-      </Text>
+      <Column fill={isWide}>
+        <Text variant="bodyStrong" align={isWide ? undefined : 'center'}>
+          {name}
+        </Text>
+        {isWide && (
+          <Text variant="caption" color="textMuted">
+            {freeText}
+          </Text>
+        )}
+      </Column>
       {isSelected && (
-        <View style={styles.check}>
+        <View style={!isWide && styles.check}>
           <CheckIndicator isChecked />
         </View>
       )}
@@ -110,6 +124,11 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.card,
   },
-  wideCard: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl, paddingVertical: 6 },
+  wideCard: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 7,
+  },
   check: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });
