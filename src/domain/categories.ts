@@ -25,7 +25,7 @@ export const CATEGORY_COLORS: Record<Category, string> = {
 };
 
 /** Colours that no category defaults to. None is mint, which is reserved for free time. */
-export const ALTERNATE_COLORS = [
+const ALTERNATE_COLORS = [
   '#A8694A',
   '#7D9426',
   '#3F6BA8',

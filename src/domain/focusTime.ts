@@ -19,7 +19,7 @@ export function isPaused(session: FocusSession): boolean {
 }
 
 /** Returns the intervals between the pauses. One in which the clock went backwards is omitted. */
-export function getRunningIntervals(session: FocusSession, now: number): Interval[] {
+function getRunningIntervals(session: FocusSession, now: number): Interval[] {
   const startTimestamps = [session.startedAt, ...session.pauses.map((pause) => pause.endedAt)];
   return startTimestamps
     .flatMap((startedAt, index) => {

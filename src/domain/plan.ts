@@ -94,7 +94,7 @@ export function getDayCount(dayType: DayType, weekendDays: readonly number[]): n
 }
 
 /** Returns the weekly total of a value that is given per day type. */
-export function sumOverWeek(
+function sumOverWeek(
   weekendDays: readonly number[],
   getDayValue: (dayType: DayType) => number,
 ): number {

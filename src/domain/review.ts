@@ -15,7 +15,7 @@ import { isPlanEmpty } from './plan';
 import { groupBy } from './records';
 import { floorToMinute } from './zonedTime';
 
-export const REVIEW_WEEK_COUNT = 12;
+const REVIEW_WEEK_COUNT = 12;
 
 export interface WeekReport {
   range: DateRange;

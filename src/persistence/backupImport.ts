@@ -16,7 +16,7 @@ import { isJsonObject } from './schemaCompiler';
 import { sortByDate } from './shards';
 import { assertArray, assertSupportedVersion, createParser } from './validation';
 
-export const MAX_BACKUP_BYTES = 50_000_000;
+const MAX_BACKUP_BYTES = 50_000_000;
 
 const parseTimestamp = createParser(timestampSchema);
 
